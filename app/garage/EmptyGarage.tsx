@@ -1,0 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Button, EmptyState, ScrollContent } from "@/components/ui/primitives";
+import { useLocalization } from "@/hooks/useLocalization";
+import { useSettings } from "@/hooks/useSettings";
+
+export function EmptyGarage() {
+  const navigation = useNavigation();
+  const { translate } = useLocalization();
+  const { distanceUnit } = useSettings();
+  return (
+    <ScrollContent>
+      <EmptyState size="screen" icon="car-side" title={translate("garage.empty.title")} message={translate(`garage.empty.message_${distanceUnit}`)}>
+        <Button label={translate("vehicles.add")} onPress={() => navigation.navigate("VehicleForm", {})} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}

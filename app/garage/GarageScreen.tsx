@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { MonthHero } from "@/components/ui/garage/MonthHero";
+import { VehicleList } from "@/components/ui/garage/VehicleList";
+import { VehicleRow } from "@/components/ui/garage/VehicleRow";
+import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primitives";
+import { useLocalization } from "@/hooks/useLocalization";
+import { useGarage } from "@/hooks/useVehicles";
+
+import { EmptyGarage } from "./EmptyGarage";
+import { Shortcuts } from "./Shortcuts";
+
+export function GarageScreen() {
+  const navigation = useNavigation();
+  const { translate } = useLocalization();
+  const title = translate("garage.title");
+
+  return (
+    <QueryScreen kind="tab" title={title} query={useGarage()}>
+      {({ vehicles, month, lastUsedVehicleId }) => (
+        <Screen
+          kind="tab"
+          title={title}
+          actions={<IconButton icon="cog-outline" label={translate("settings.title")} onPress={() => navigation.navigate("Settings")} />}
+        >
+          {vehicles.length === 0 ? (
+            <EmptyGarage />
+          ) : (
+            <VehicleList
+              vehicles={vehicles}
+              header={
+                <>
+                  <MonthHero summary={month} />
+                  {lastUsedVehicleId === null ? (
+                    <Notice icon="archive-outline" title={translate("garage.allArchived")} message={translate("garage.allArchivedHint")} />
+                  ) : (
+                    <Shortcuts vehicleId={lastUsedVehicleId} />
+                  )}
+                </>
+              }
+              renderVehicle={(vehicle) => <VehicleRow vehicle={vehicle} onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.id })} />}
+            />
+          )}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

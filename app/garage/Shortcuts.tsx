@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { IconCard, Row } from "@/components/ui/primitives";
+import { useLocalization } from "@/hooks/useLocalization";
+
+/** Opens the everyday forms with `vehicleId` preselected. */
+export function Shortcuts({ vehicleId }: { vehicleId: string }) {
+  const navigation = useNavigation();
+  const { translate } = useLocalization();
+  return (
+    <Row gap="sm" align="stretch">
+      <IconCard icon="gas-station" label={translate("garage.shortcuts.fuel")} onPress={() => navigation.navigate("FuelForm", { vehicleId })} />
+    </Row>
+  );
+}

@@ -1,0 +1,54 @@
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { FuelFormScreen } from "@/app/fuel/FuelFormScreen";
+import { PhotoViewerScreen } from "@/app/photos/PhotoViewerScreen";
+import { AboutScreen } from "@/app/settings/AboutScreen";
+import { FirstRunScreen } from "@/app/settings/FirstRunScreen";
+import { PaymentMethodsScreen } from "@/app/settings/PaymentMethodsScreen";
+import { SettingsScreen } from "@/app/settings/SettingsScreen";
+import { UnitsScreen } from "@/app/settings/UnitsScreen";
+import { OdometerFormScreen } from "@/app/vehicles/OdometerFormScreen";
+import { VehicleDetailScreen } from "@/app/vehicles/VehicleDetailScreen";
+import { VehicleFormScreen } from "@/app/vehicles/VehicleFormScreen";
+import { SheetHost } from "@/components/ui/primitives/SheetHost";
+import { useSettings } from "@/hooks/useSettings";
+
+import { Tabs } from "./Tabs";
+
+const useIsSetUp = () => useSettings().hasCompletedFirstRun;
+const useIsFirstRun = () => !useIsSetUp();
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <SheetHost>{children}</SheetHost>,
+  groups: {
+    Setup: {
+      if: useIsFirstRun,
+      screens: { FirstRun: FirstRunScreen },
+    },
+    Main: {
+      if: useIsSetUp,
+      screens: {
+        Tabs,
+        VehicleDetail: VehicleDetailScreen,
+        Settings: SettingsScreen,
+        Units: UnitsScreen,
+        PaymentMethods: PaymentMethodsScreen,
+        About: AboutScreen,
+      },
+    },
+    Modals: {
+      if: useIsSetUp,
+      screenOptions: { presentation: "fullScreenModal", animation: "slide_from_bottom" },
+      screens: {
+        VehicleForm: VehicleFormScreen,
+        OdometerForm: OdometerFormScreen,
+        FuelForm: FuelFormScreen,
+        PhotoViewer: PhotoViewerScreen,
+      },
+    },
+  },
+});
+
+export type RootStackParamList = StaticParamList<typeof RootStack>;

@@ -1,0 +1,50 @@
+import { useWatch } from "react-hook-form";
+
+import { FormTextField, Notice, Row } from "@/components/ui/primitives";
+import type { FuelFormState } from "@/hooks/useFuelForm";
+import { useLocalization } from "@/hooks/useLocalization";
+import type { CostField } from "@/lib/fuel/costFields";
+import { exceedsCapacity } from "@/lib/fuel/plausibility";
+
+/** Amount, price and total, of which any two give the third. */
+export function CostFields({ state: { form, tank, editCostField } }: { state: FuelFormState }) {
+  const { translate, formatter, codecs } = useLocalization();
+  const { control } = form;
+  const [amountText, [, , calculatedField]] = useWatch({ control, name: ["amount", "costFieldOrder"] });
+  const amount = codecs.getAmountCodec(tank.amountUnit).parseText(amountText);
+  const amountUnitLabel = formatter.getAmountUnitLabel(tank.amountUnit);
+
+  function renderField(name: CostField, unit: string) {
+    const isCalculated = name === calculatedField;
+    return (
+      <FormTextField
+        control={control}
+        name={name}
+        kind="number"
+        label={translate(`fuel.form.${name}`)}
+        unit={unit}
+        status={isCalculated ? translate("fuel.form.calculated") : undefined}
+        variant={isCalculated ? "muted" : "outlined"}
+        onChangeText={(text) => editCostField(name, text)}
+        style={{ flex: 1 }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Row gap="sm" align="flex-start">
+        {renderField("amount", amountUnitLabel)}
+        {renderField("unitPrice", `${formatter.currencySymbol}/${amountUnitLabel}`)}
+      </Row>
+      <Row>{renderField("totalMilli", formatter.currencySymbol)}</Row>
+      {amount !== null && tank.capacity !== null && exceedsCapacity(amount, tank.capacity) && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          message={translate("fuel.form.overCapacity", { context: tank.tank, capacity: formatter.formatAmount(tank.capacity, tank.amountUnit) })}
+        />
+      )}
+    </>
+  );
+}

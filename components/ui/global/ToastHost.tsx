@@ -1,0 +1,28 @@
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toaster } from "sonner-native";
+
+import { Icon } from "@/components/ui/primitives";
+import { radii, shadows, typography } from "@/constants/theme";
+import { defineStyles, useTheme } from "@/hooks/useTheme";
+
+/** Toasts appear below the header, so its buttons stay usable. */
+const HEADER_CLEARANCE = 60;
+
+export function ToastHost() {
+  const styles = useStyles();
+  return (
+    <Toaster
+      theme={useTheme().scheme}
+      offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+      visibleToasts={1}
+      icons={{ success: <Icon name="check-circle" color="brand" />, error: <Icon name="alert-circle" color="danger" /> }}
+      toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.description }}
+    />
+  );
+}
+
+const useStyles = defineStyles(({ colors }) => ({
+  toast: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.card, backgroundColor: colors.cardBackground, boxShadow: shadows.floating },
+  title: { ...typography.label, fontWeight: "normal", color: colors.onSurface },
+  description: { ...typography.body, color: colors.onSurfaceVariant },
+}));

@@ -1,0 +1,111 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactNode, useRef, useState } from "react";
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
+
+import { useAction } from "@/hooks/useAction";
+import { useServices } from "@/hooks/useAppInstance";
+import { useDialog } from "@/hooks/useDialog";
+import { useLocalization } from "@/hooks/useLocalization";
+import { describeError, UserFacingError } from "@/lib/errors";
+
+import { Button } from "./Button";
+import { showSuccessToast } from "./feedback";
+import { IconButton } from "./IconButton";
+import { Notice } from "./Notice";
+import { Screen, ScreenFooter, ScrollContent } from "./Screen";
+
+interface Deletion {
+  label: string;
+  confirmTitle: string;
+  confirmMessage: string;
+  successMessage: string;
+  onDelete: () => Promise<void>;
+  /** Leaves the form afterwards. By default it goes back one screen. */
+  onLeave?: () => void;
+}
+
+interface FormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** Previews the result on the button's second line. */
+  submitDetail?: string;
+  /** Resolves to the text of the success toast, or to null to stay on the form. */
+  onSubmit: (output: Output) => Promise<string | null>;
+  /** Set when the form edits an existing record. */
+  deletion?: Deletion | null;
+  children: ReactNode;
+}
+
+/**
+ * The frame of every form. It saves once however often the button is pressed, keeps the form and
+ * shows the cause when saving fails, and asks before unsaved changes are discarded.
+ */
+export function FormScreen<Values extends FieldValues, Output>({ title, form, submitLabel, submitDetail, onSubmit, deletion, children }: FormScreenProps<Values, Output>) {
+  const navigation = useNavigation();
+  const { translate } = useLocalization();
+  const { logError } = useServices();
+  const { requestConfirmation } = useDialog();
+  const { runAction } = useAction();
+  const { isDirty } = useFormState({ control: form.control });
+  const [failureCause, setFailureCause] = useState<string | null>(null);
+  const isFinishedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const mayLeave =
+      isFinishedRef.current ||
+      (await requestConfirmation({
+        title: translate("common.discard.title"),
+        message: translate("common.discard.message"),
+        confirmLabel: translate("common.discard.confirm"),
+        cancelLabel: translate("common.discard.cancel"),
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  function finishForm(successMessage: string, leaveForm = () => navigation.goBack()) {
+    isFinishedRef.current = true;
+    showSuccessToast(successMessage);
+    leaveForm();
+  }
+
+  async function saveOutput(output: Output) {
+    // The button can still be pressed while the screen animates away.
+    if (isFinishedRef.current) return;
+    setFailureCause(null);
+    try {
+      const successMessage = await onSubmit(output);
+      if (successMessage !== null) finishForm(successMessage);
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) logError(error);
+      setFailureCause(describeError(error, translate));
+    }
+  }
+
+  async function deleteRecord({ confirmTitle, confirmMessage, successMessage, onDelete, onLeave }: Deletion) {
+    const isConfirmed = await requestConfirmation({
+      title: confirmTitle,
+      message: confirmMessage,
+      confirmLabel: translate("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await onDelete();
+    finishForm(successMessage, onLeave);
+  }
+
+  return (
+    <Screen
+      kind="modal"
+      title={title}
+      actions={deletion && <IconButton icon="trash-can-outline" label={deletion.label} onPress={() => runAction(() => deleteRecord(deletion))} />}
+    >
+      <ScrollContent>{children}</ScrollContent>
+      <ScreenFooter>
+        {failureCause !== null && <Notice tone="danger" icon="alert-circle-outline" title={translate("common.errors.save")} message={failureCause} />}
+        <Button label={submitLabel} detail={submitDetail} onPress={() => runAction(form.handleSubmit(saveOutput))} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/constants/theme";
+
+import { Column } from "./Layout";
+import { useContentPadding } from "./Screen";
+
+// New rows arrive at the top, where the user expects to see them.
+const VISIBLE_POSITION = { disabled: true };
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Blocks that scroll with the rows. */
+  header?: ReactNode;
+  /** Shown instead of the rows when there are none. */
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** The virtualized body of a screen. Rows are recycled, so they must not hold state. */
+export function List<Item>({ items, getKey, renderItem, header, empty, onEndReached }: ListProps<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => <Column gap="sm" style={styles.item}>{renderItem(item, index)}</Column>}
+      ListHeaderComponent={header ? <Column gap="md" style={styles.header}>{header}</Column> : null}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={VISIBLE_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  item: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,75 @@
+import { eq, type SQL, sql } from "drizzle-orm";
+
+import { ALL_TIME, type Period } from "@/lib/dates/period";
+
+import type { Database } from "./database";
+import { type Scope, selectTotal } from "./filters";
+import { requireRow } from "./rows";
+import { HAS_USABLE_READING } from "./schema/columns";
+import { fuelEntries } from "./schema/fuel";
+import { manualReadings } from "./schema/odometer";
+import { expenses, serviceRecords } from "./schema/service";
+import { vehicles } from "./schema/vehicles";
+
+/** Every table that holds odometer readings. */
+export const READING_TABLES = [
+  { source: "fuel", table: fuelEntries, hasTime: true },
+  { source: "manual", table: manualReadings, hasTime: true },
+  { source: "service", table: serviceRecords, hasTime: false },
+  { source: "expense", table: expenses, hasTime: false },
+] as const;
+
+/**
+ * The first or last reading in `period`, or null, for the `vehicles` row of the enclosing query.
+ * Usable readings never decrease over time, so this is one index lookup per table.
+ */
+function selectEdgeReadingKm(edge: "first" | "last", period: Period): SQL<number | null> {
+  const direction = edge === "first" ? "asc" : "desc";
+  const lookups = READING_TABLES.map(
+    ({ table }) => sql`select (
+      select odometer_km from ${table}
+      where vehicle_id = vehicles.id and date >= ${period.start} and date < ${period.end}
+        and ${HAS_USABLE_READING}
+      order by ${sql.raw(`date ${direction}, odometer_km ${direction}`)} limit 1
+    ) as km`,
+  );
+  const aggregate = sql.raw(edge === "first" ? "min" : "max");
+  return sql`(select ${aggregate}(km) from (${sql.join(lookups, sql` union all `)}))`;
+}
+
+/** The highest reading of the enclosing query's `vehicles` row. */
+export function selectCurrentOdometerKm(): SQL<number> {
+  return sql`coalesce(${selectEdgeReadingKm("last", ALL_TIME)}, vehicles.start_odometer_km)`;
+}
+
+/**
+ * The distance that the enclosing query's `vehicles` row covered in `period`: its last reading in
+ * the period, minus the last one before it or, with none, the first one in it.
+ */
+export function selectDistanceKm(period: Period): SQL<number> {
+  const lastBefore = selectEdgeReadingKm("last", { start: ALL_TIME.start, end: period.start });
+  const startKm = sql`coalesce(${lastBefore}, ${selectEdgeReadingKm("first", period)})`;
+  return sql`coalesce(${selectEdgeReadingKm("last", period)} - ${startKm}, 0)`;
+}
+
+export function getDistanceKm(database: Database, { vehicleId, period }: Scope): number {
+  const row = database
+    .select({ distanceKm: selectTotal(selectDistanceKm(period)) })
+    .from(vehicles)
+    .where(vehicleId === null ? undefined : eq(vehicles.id, vehicleId))
+    .get();
+  return row?.distanceKm ?? 0;
+}
+
+function getVehicleValue<Value>(database: Database, vehicleId: string, value: SQL<Value>): Value {
+  const row = database.select({ value }).from(vehicles).where(eq(vehicles.id, vehicleId)).get();
+  return requireRow(row, "vehicles", vehicleId).value;
+}
+
+export function getCurrentOdometerKm(database: Database, vehicleId: string): number {
+  return getVehicleValue(database, vehicleId, selectCurrentOdometerKm());
+}
+
+export function findFirstReadingKm(database: Database, vehicleId: string): number | null {
+  return getVehicleValue(database, vehicleId, selectEdgeReadingKm("first", ALL_TIME));
+}

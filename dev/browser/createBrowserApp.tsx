@@ -1,0 +1,57 @@
+import { randomUUID } from "expo-crypto";
+import { clear, createStore, del, get, set } from "idb-keyval";
+import type { ComponentType } from "react";
+
+import { App } from "@/app/App";
+import type { NativeViews } from "@/services/nativeViews";
+import type { Services } from "@/services/services";
+
+import { seedScenario } from "../sample/seedScenario";
+import { BrowserDatePicker } from "./BrowserDatePicker";
+import { openBrowserDatabase } from "./database";
+import { createBrowserFilePicker, createBrowserFileStore, createBrowserPhotoPicker, createBrowserSharing } from "./files";
+import { getBrowserLocale } from "./locale";
+import { getScenario, getUrlParameter } from "./scenario";
+
+const nativeViews: NativeViews = {
+  DatePicker: BrowserDatePicker,
+};
+
+/** Builds the app on browser stand-ins. Each scenario keeps its own data in IndexedDB. */
+export async function createBrowserApp(): Promise<ComponentType> {
+  const scenario = getScenario();
+  const storage = createStore(`brim-${scenario}`, "values");
+  if (getUrlParameter("reset") !== null) await clear(storage);
+
+  const { database, isNew, saveDatabase } = await openBrowserDatabase(storage);
+  const fileStore = await createBrowserFileStore(storage);
+  const services: Services = {
+    async openDatabase() {
+      if (scenario === "broken") throw new Error("unable to open database file");
+      return database;
+    },
+    keyValueStore: {
+      getItem: async (key) => (await get<string>(key, storage)) ?? null,
+      setItem: (key, value) => set(key, value, storage),
+      removeItem: (key) => del(key, storage),
+    },
+    fileStore,
+    filePicker: createBrowserFilePicker(fileStore),
+    photoPicker: createBrowserPhotoPicker(fileStore, scenario),
+    sharing: createBrowserSharing(fileStore),
+    clock: { getNow: () => new Date() },
+    locale: getBrowserLocale(),
+    appVersion: "development",
+    generateId: randomUUID,
+    openSystemSettings: async () => window.alert("On a phone, this opens the system settings."),
+    logError: (error) => console.error(error),
+  };
+
+  if (isNew) {
+    await seedScenario(services, database, scenario);
+    await saveDatabase();
+  }
+  return function BrowserApp() {
+    return <App services={services} nativeViews={nativeViews} />;
+  };
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { getLocales } from "expo-localization";
+import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
+
+import type { NativeViews } from "../nativeViews";
+import type { Services } from "../services";
+import { openDeviceDatabase } from "./database";
+import { DeviceDatePicker } from "./DeviceDatePicker";
+import { deviceFilePicker } from "./filePicker";
+import { deviceFileStore } from "./fileStore";
+import { devicePhotoPicker } from "./photoPicker";
+
+export function createDeviceServices(): Services {
+  const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
+  return {
+    openDatabase: openDeviceDatabase,
+    keyValueStore: AsyncStorage,
+    fileStore: deviceFileStore,
+    filePicker: deviceFilePicker,
+    photoPicker: devicePhotoPicker,
+    sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+    clock: { getNow: () => new Date() },
+    locale: { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? "." },
+    appVersion: Constants.expoConfig?.version ?? "",
+    generateId: randomUUID,
+    openSystemSettings: () => Linking.openSettings(),
+    logError: (error) => console.error(error),
+  };
+}
+
+export const deviceViews: NativeViews = {
+  DatePicker: DeviceDatePicker,
+};

@@ -1,0 +1,8 @@
+import type { ComponentType } from "react";
+
+import type { DatePickerProps } from "./datePicker";
+
+/** Views that exist only as native code, handed to the app by its entry point. */
+export interface NativeViews {
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,27 @@
+import type { Database } from "@/db/database";
+import type { DeviceLocale } from "@/lib/settings/unitSettings";
+
+import type { Clock } from "./clock";
+import type { FilePicker } from "./filePicker";
+import type { FileStore } from "./fileStore";
+import type { KeyValueStore } from "./keyValueStore";
+import type { PhotoPicker } from "./photoPicker";
+import type { Sharing } from "./sharing";
+
+/** Everything that the app needs from the phone, handed to it by its entry point. */
+export interface Services {
+  /** Resolves to the app's single migrated connection. After a failure it can be called again. */
+  openDatabase(): Promise<Database>;
+  keyValueStore: KeyValueStore;
+  fileStore: FileStore;
+  filePicker: FilePicker;
+  photoPicker: PhotoPicker;
+  sharing: Sharing;
+  clock: Clock;
+  locale: DeviceLocale;
+  appVersion: string;
+  generateId(): string;
+  openSystemSettings(): Promise<void>;
+  /** Writes an unexpected failure to the device log. Nothing leaves the phone. */
+  logError(error: unknown): void;
+}
