@@ -28,7 +28,12 @@ const config: ExpoConfig = {
   plugins: [
     [
       "expo-splash-screen",
-      { image: "./assets/images/splash-icon.png", imageWidth: 200, backgroundColor: BRAND_COLOR, dark: { backgroundColor: "#0A0E0D" } },
+      {
+        image: "./assets/images/splash-icon.png",
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: "#0A0E0D" },
+      },
     ],
     [
       "expo-image-picker",

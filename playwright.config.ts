@@ -7,9 +7,12 @@ const PORT = Number(process.env.E2E_PORT ?? 4310);
 
 /** CHROMIUM_PATH, else the first Chromium or Chrome on PATH, else Playwright's own build. */
 function findChromium(): string | undefined {
-  const candidates = (process.env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  const candidates = searchPath
     .split(path.delimiter)
-    .flatMap((directory) => ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(directory, name)));
+    .flatMap((directory) =>
+      ["chromium", "chromium-browser", "google-chrome"].map((name) => path.join(directory, name)),
+    );
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
 }
 
@@ -37,7 +40,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: "reduce" },
     launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
   },
-  projects: [{ name: "e2e", testDir: "e2e" }, defineScreenshotProject(390, 844), defineScreenshotProject(320, 640)],
+  projects: [
+    { name: "e2e", testDir: "e2e" },
+    defineScreenshotProject(390, 844),
+    defineScreenshotProject(320, 640),
+  ],
   webServer: {
     command: `npm run export --workspace brim-dev-browser && sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`,
     port: PORT,

@@ -47,7 +47,10 @@ export function App(props: AppProps) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
-            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={(error) => props.services.logError(error)}>
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              onError={(error) => props.services.logError(error)}
+            >
               <Startup {...props} />
             </ErrorBoundary>
           </I18nextProvider>

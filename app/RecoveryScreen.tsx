@@ -15,9 +15,17 @@ function RecoveryContent({ error, resetErrorBoundary }: FallbackProps) {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState size="screen" tone="warning" icon="hazard-lights" title={translate("common.recovery.title")} message={translate("common.recovery.message")}>
+        <EmptyState
+          size="screen"
+          tone="warning"
+          icon="hazard-lights"
+          title={translate("common.recovery.title")}
+          message={translate("common.recovery.message")}
+        >
           <Card variant="filled">
-            <Text selectable variant="caption" color="onSurfaceVariant">{describeError(error, translate)}</Text>
+            <Text selectable variant="caption" color="onSurfaceVariant">
+              {describeError(error, translate)}
+            </Text>
           </Card>
           <Button label={translate("common.retry")} onPress={() => resetErrorBoundary()} />
         </EmptyState>

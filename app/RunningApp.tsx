@@ -17,7 +17,12 @@ export function RunningApp() {
   const { appearance, distanceUnit, volumeUnit, efficiencyFormat, currency } = useSettings();
   const { t: translate } = useTranslation();
   const localization = useMemo(
-    () => createLocalization(services.locale, { distanceUnit, volumeUnit, efficiencyFormat, currency }, translate),
+    () =>
+      createLocalization(
+        services.locale,
+        { distanceUnit, volumeUnit, efficiencyFormat, currency },
+        translate,
+      ),
     [services.locale, distanceUnit, volumeUnit, efficiencyFormat, currency, translate],
   );
 

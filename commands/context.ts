@@ -5,7 +5,8 @@ import type { Services } from "@/services/services";
 
 /** What every command receives. One that needs more takes `CommandContext & Pick<Services, ...>`. */
 export interface CommandContext
-  extends Localization,
+  extends
+    Localization,
     Pick<Services, "clock" | "fileStore" | "keyValueStore" | "locale" | "generateId" | "logError"> {
   database: Database;
   settings: Settings;

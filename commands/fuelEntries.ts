@@ -18,7 +18,8 @@ export async function saveFuelEntry(
 ): Promise<string> {
   const { database, clock, generateId } = context;
   const tank = findTank(getVehicle(database, input.vehicleId), input.fuelType)?.tank;
-  if (!tank) throw new Error(`Vehicle ${input.vehicleId} has no tank for fuelType ${input.fuelType}`);
+  if (!tank)
+    throw new Error(`Vehicle ${input.vehicleId} has no tank for fuelType ${input.fuelType}`);
 
   const previous = input.id === undefined ? undefined : getFuelEntry(database, input.id);
   const entry = {
@@ -29,12 +30,16 @@ export async function saveFuelEntry(
     createdAt: previous?.createdAt ?? clock.getNow().getTime(),
   };
 
-  await writeWithPhotos(context, { photos: [receipt], previousPaths: [previous?.receiptPath] }, ([receiptPath]) => {
-    admitReading(database, entry);
-    // An edit can move the entry to another date or tank, so both positions are refreshed.
-    if (previous) removeFuelEntry(database, previous);
-    insertFuelEntry(database, { ...entry, receiptPath });
-  });
+  await writeWithPhotos(
+    context,
+    { photos: [receipt], previousPaths: [previous?.receiptPath] },
+    ([receiptPath]) => {
+      admitReading(database, entry);
+      // An edit can move the entry to another date or tank, so both positions are refreshed.
+      if (previous) removeFuelEntry(database, previous);
+      insertFuelEntry(database, { ...entry, receiptPath });
+    },
+  );
   return entry.id;
 }
 

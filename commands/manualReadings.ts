@@ -14,11 +14,17 @@ interface ManualReadingInput {
 }
 
 /** Throws OdometerConflictError when the odometer is out of order. */
-export async function saveManualReading(context: CommandContext, input: ManualReadingInput): Promise<void> {
+export async function saveManualReading(
+  context: CommandContext,
+  input: ManualReadingInput,
+): Promise<void> {
   const { database, generateId } = context;
   runTransaction(database, () => {
     admitReading(database, input);
-    database.insert(manualReadings).values({ ...input, id: generateId() }).run();
+    database
+      .insert(manualReadings)
+      .values({ ...input, id: generateId() })
+      .run();
   });
 }
 

@@ -1,5 +1,9 @@
 import { runTransaction } from "@/db/database";
-import { ensurePaymentMethod, listPaymentMethods, markPaymentMethodRemoved } from "@/db/paymentMethods";
+import {
+  ensurePaymentMethod,
+  listPaymentMethods,
+  markPaymentMethodRemoved,
+} from "@/db/paymentMethods";
 
 import type { CommandContext } from "./context";
 

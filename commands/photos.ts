@@ -53,7 +53,10 @@ export async function writeWithPhotos(
     await deletePhotos(context, createdPaths);
     throw error;
   }
-  await deletePhotos(context, previousPaths.filter((path) => path && !paths.includes(path)));
+  await deletePhotos(
+    context,
+    previousPaths.filter((path) => path && !paths.includes(path)),
+  );
 }
 
 /** Removes the files left by a process that died during a write. Run it before any other write. */
@@ -62,5 +65,8 @@ export async function deleteOrphanedPhotos(context: PhotoContext): Promise<void>
   const fileNames = await fileStore.listFiles(fileStore.getDocumentUri(PHOTO_DIRECTORY));
   const referencedPaths = new Set(listPhotoPaths(database));
   const storedPaths = fileNames.map((fileName) => `${PHOTO_DIRECTORY}/${fileName}`);
-  await deletePhotos(context, storedPaths.filter((path) => !referencedPaths.has(path)));
+  await deletePhotos(
+    context,
+    storedPaths.filter((path) => !referencedPaths.has(path)),
+  );
 }

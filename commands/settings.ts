@@ -22,6 +22,9 @@ export async function loadSettings({
   }
 }
 
-export function saveSettings({ keyValueStore }: Pick<Services, "keyValueStore">, settings: Settings): Promise<void> {
+export function saveSettings(
+  { keyValueStore }: Pick<Services, "keyValueStore">,
+  settings: Settings,
+): Promise<void> {
   return keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
 }

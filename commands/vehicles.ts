@@ -19,7 +19,11 @@ import { deletePhotos } from "./photos";
  * Moves the fill-ups of a tank that `updated` no longer has to the tank that replaces it, as when
  * petrol is corrected to diesel. Throws when no new tank with the same unit can take them.
  */
-function reassignFuelEntries({ database, translate }: CommandContext, previous: Vehicle, updated: FuelSystem): void {
+function reassignFuelEntries(
+  { database, translate }: CommandContext,
+  previous: Vehicle,
+  updated: FuelSystem,
+): void {
   const addedTanks = listTanks(updated).filter(({ tank }) => !findTank(previous, tank));
   const removedTanks = listTanks(previous).filter(({ tank }) => !findTank(updated, tank));
 
@@ -42,13 +46,20 @@ function reassignFuelEntries({ database, translate }: CommandContext, previous: 
 }
 
 /** Creates a vehicle, or updates the one with `input.id`, and returns its id. */
-export async function saveVehicle(context: CommandContext, input: VehicleInput & { id?: string }): Promise<string> {
+export async function saveVehicle(
+  context: CommandContext,
+  input: VehicleInput & { id?: string },
+): Promise<string> {
   const { database, clock, generateId } = context;
   const previous = input.id === undefined ? undefined : getVehicle(database, input.id);
   const id = input.id ?? generateId();
   runTransaction(database, () => {
     if (previous) reassignFuelEntries(context, previous, input);
-    upsertRow(database, vehicles, { ...input, id, createdAt: previous?.createdAt ?? clock.getNow().getTime() });
+    upsertRow(database, vehicles, {
+      ...input,
+      id,
+      createdAt: previous?.createdAt ?? clock.getNow().getTime(),
+    });
   });
   return id;
 }

@@ -31,7 +31,11 @@ export function getCosts(database: Database, scope: Scope): Costs {
 }
 
 /** Months without a record of `category` are absent. */
-export function sumCostsByMonth(database: Database, category: CostCategory, scope: Scope): Map<LocalMonth, number> {
+export function sumCostsByMonth(
+  database: Database,
+  category: CostCategory,
+  scope: Scope,
+): Map<LocalMonth, number> {
   const { from, record, cost } = COST_SOURCES[category];
   return new Map(
     database.values<[LocalMonth, number]>(sql`
@@ -48,7 +52,9 @@ export interface MonthlyCosts {
 
 /** One element for every month of the bounded `scope.period`, oldest first. */
 export function listMonthlyCosts(database: Database, scope: Scope): MonthlyCosts[] {
-  const totals = new Map(COST_CATEGORIES.map((category) => [category, sumCostsByMonth(database, category, scope)]));
+  const totals = new Map(
+    COST_CATEGORIES.map((category) => [category, sumCostsByMonth(database, category, scope)]),
+  );
   return listMonths(scope.period).map((month) => ({
     month,
     costs: buildCosts((category) => totals.get(category)?.get(month) ?? 0),

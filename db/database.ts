@@ -21,7 +21,10 @@ type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
  * Runs `write` atomically. Calls can be nested.
  * The driver is synchronous: an async callback would commit early, so the type forbids one.
  */
-export function runTransaction<Result>(database: Database, write: () => Synchronous<Result>): Result {
+export function runTransaction<Result>(
+  database: Database,
+  write: () => Synchronous<Result>,
+): Result {
   database.run(sql`savepoint write`);
   try {
     const result = write();

@@ -65,7 +65,11 @@ export function findAverageEfficiency(
 /** The median kilometres per stored unit over the closed intervals of `chain`. */
 export function findMedianKmPerAmount(database: Database, chain: Chain): number | null {
   const isClosed = and(matchChain(chain), isNotNull(fuelEntries.intervalKm));
-  const intervalCount = database.select({ value: count() }).from(fuelEntries).where(isClosed).get()?.value;
+  const intervalCount = database
+    .select({ value: count() })
+    .from(fuelEntries)
+    .where(isClosed)
+    .get()?.value;
   if (!intervalCount) return null;
 
   const ratio = sql<number>`${fuelEntries.intervalKm} / ${fuelEntries.intervalAmount}`;

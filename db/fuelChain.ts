@@ -18,7 +18,12 @@ interface ChainPosition extends Chain {
   date: LocalDateTime;
 }
 
-const ORDER_COLUMNS = [fuelEntries.date, fuelEntries.odometerKm, fuelEntries.createdAt, fuelEntries.id];
+const ORDER_COLUMNS = [
+  fuelEntries.date,
+  fuelEntries.odometerKm,
+  fuelEntries.createdAt,
+  fuelEntries.id,
+];
 export const OLDEST_FIRST = ORDER_COLUMNS.map((column) => asc(column));
 export const NEWEST_FIRST = ORDER_COLUMNS.map((column) => desc(column));
 
@@ -27,9 +32,29 @@ export function matchChain({ vehicleId, tank }: Chain): SQL | undefined {
 }
 
 function listChainEntries(database: Database, condition: SQL | undefined) {
-  const { id, date, odometerKm, amount, isFull, missedPrevious, needsReview, intervalKm, intervalAmount } = fuelEntries;
+  const {
+    id,
+    date,
+    odometerKm,
+    amount,
+    isFull,
+    missedPrevious,
+    needsReview,
+    intervalKm,
+    intervalAmount,
+  } = fuelEntries;
   return database
-    .select({ id, date, odometerKm, amount, isFull, missedPrevious, needsReview, intervalKm, intervalAmount })
+    .select({
+      id,
+      date,
+      odometerKm,
+      amount,
+      isFull,
+      missedPrevious,
+      needsReview,
+      intervalKm,
+      intervalAmount,
+    })
     .from(fuelEntries)
     .where(condition)
     .orderBy(...OLDEST_FIRST)
@@ -52,7 +77,13 @@ function matchWindowSide(
       .select({ date: fuelEntries.date, odometerKm: sql<number>`${fuelEntries.odometerKm}` })
       .from(fuelEntries)
       .where(
-        and(entries, (isBefore ? lt : gt)(fuelEntries.date, date), eq(fuelEntries.isFull, true), HAS_USABLE_READING, condition),
+        and(
+          entries,
+          (isBefore ? lt : gt)(fuelEntries.date, date),
+          eq(fuelEntries.isFull, true),
+          HAS_USABLE_READING,
+          condition,
+        ),
       )
       .orderBy(...(isBefore ? NEWEST_FIRST : OLDEST_FIRST))
       .limit(1)
@@ -80,7 +111,8 @@ function storeIntervals(database: Database, condition: SQL | undefined, startDat
     const intervalKm = intervals[index]?.distanceKm ?? null;
     const intervalAmount = intervals[index]?.amount ?? null;
     const isChanged = intervalKm !== entry.intervalKm || intervalAmount !== entry.intervalAmount;
-    if (isChanged && entry.date >= startDate) update.run({ id: entry.id, intervalKm, intervalAmount });
+    if (isChanged && entry.date >= startDate)
+      update.run({ id: entry.id, intervalKm, intervalAmount });
   });
 }
 
@@ -113,7 +145,11 @@ export function previewInterval(database: Database, candidate: IntervalCandidate
   const otherEntries = and(matchChain(candidate), ne(fuelEntries.id, id));
   const earlierEntries = listChainEntries(
     database,
-    and(otherEntries, matchWindowSide(database, otherEntries, date, "before"), lte(fuelEntries.date, date)),
+    and(
+      otherEntries,
+      matchWindowSide(database, otherEntries, date, "before"),
+      lte(fuelEntries.date, date),
+    ),
   ).filter((entry) => entry.date < date || (entry.odometerKm ?? 0) <= odometerKm);
   return computeIntervals([...earlierEntries, { ...candidate, needsReview: false }]).at(-1) ?? null;
 }

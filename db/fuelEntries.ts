@@ -21,7 +21,11 @@ export interface FuelListEntry extends FuelEntry {
 }
 
 /** One page of a vehicle's fill-ups, newest first. */
-export function listFuelEntries(database: Database, vehicleId: string, page: Page): FuelListEntry[] {
+export function listFuelEntries(
+  database: Database,
+  vehicleId: string,
+  page: Page,
+): FuelListEntry[] {
   const entries = database
     .select()
     .from(fuelEntries)
@@ -43,11 +47,19 @@ export function listFuelEntries(database: Database, vehicleId: string, page: Pag
 }
 
 export function countFuelEntries(database: Database, scope: Scope): number {
-  return database.select({ value: count() }).from(fuelEntries).where(matchScope(fuelEntries, scope)).get()?.value ?? 0;
+  return (
+    database
+      .select({ value: count() })
+      .from(fuelEntries)
+      .where(matchScope(fuelEntries, scope))
+      .get()?.value ?? 0
+  );
 }
 
 export function countChainEntries(database: Database, chain: Chain): number {
-  return database.select({ value: count() }).from(fuelEntries).where(matchChain(chain)).get()?.value ?? 0;
+  return (
+    database.select({ value: count() }).from(fuelEntries).where(matchChain(chain)).get()?.value ?? 0
+  );
 }
 
 export function insertFuelEntry(database: Database, entry: typeof fuelEntries.$inferInsert): void {

@@ -30,18 +30,37 @@ export function findLastUsedVehicleId(database: Database): string | null {
   return vehicle?.id ?? null;
 }
 
-function findNewestEntry(database: Database, ...conditions: (SQL | undefined)[]): FuelEntry | undefined {
-  return database.select().from(fuelEntries).where(and(...conditions)).orderBy(...NEWEST_FIRST).limit(1).get();
+function findNewestEntry(
+  database: Database,
+  ...conditions: (SQL | undefined)[]
+): FuelEntry | undefined {
+  return database
+    .select()
+    .from(fuelEntries)
+    .where(and(...conditions))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .get();
 }
 
 /** The newest unit price of `chain`, skipping free fill-ups. */
 export function findLastPaidUnitPrice(database: Database, chain: Chain): number | null {
-  return findNewestEntry(database, matchChain(chain), gt(fuelEntries.unitPrice, 0))?.unitPrice ?? null;
+  return (
+    findNewestEntry(database, matchChain(chain), gt(fuelEntries.unitPrice, 0))?.unitPrice ?? null
+  );
 }
 
 /** The price that any vehicle last paid for `fuelType` at the station named `stationName`. */
-export function findStationUnitPrice(database: Database, stationName: string, fuelType: DispensedFuel): number | null {
-  const entry = findNewestEntry(database, eq(fuelEntries.stationName, stationName), eq(fuelEntries.fuelType, fuelType));
+export function findStationUnitPrice(
+  database: Database,
+  stationName: string,
+  fuelType: DispensedFuel,
+): number | null {
+  const entry = findNewestEntry(
+    database,
+    eq(fuelEntries.stationName, stationName),
+    eq(fuelEntries.fuelType, fuelType),
+  );
   return entry?.unitPrice ?? null;
 }
 
@@ -58,11 +77,14 @@ export function getFuelSuggestion(
   );
   const fuelType = given.fuelType ?? last?.fuelType ?? listTanks(vehicle)[0].defaultFuel;
   const { stationName = null, stationId = null } = given.station ?? last ?? {};
-  const stationPrice = stationName === null ? null : findStationUnitPrice(database, stationName, fuelType);
+  const stationPrice =
+    stationName === null ? null : findStationUnitPrice(database, stationName, fuelType);
   const paymentMethod = database
     .select({ id: paymentMethods.id })
     .from(paymentMethods)
-    .where(and(eq(paymentMethods.id, last?.paymentMethodId ?? ""), eq(paymentMethods.isRemoved, false)))
+    .where(
+      and(eq(paymentMethods.id, last?.paymentMethodId ?? ""), eq(paymentMethods.isRemoved, false)),
+    )
     .get();
 
   return {

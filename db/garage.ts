@@ -53,13 +53,24 @@ function listLatestFuelStates(database: Database): LatestFuelState[] {
   `);
 }
 
-function findLastEfficiency(database: Database, vehicle: Vehicle, state: LatestFuelState): Efficiency | null {
+function findLastEfficiency(
+  database: Database,
+  vehicle: Vehicle,
+  state: LatestFuelState,
+): Efficiency | null {
   const tank = listTanks(vehicle).find((vehicleTank) => vehicleTank.tank === state.tank);
   if (!tank) return null;
   const estimate =
-    state.openEntryCount === MIN_ESTIMATE_ENTRY_COUNT ? findEstimatedEfficiency(database, vehicle.id, tank) : null;
+    state.openEntryCount === MIN_ESTIMATE_ENTRY_COUNT
+      ? findEstimatedEfficiency(database, vehicle.id, tank)
+      : null;
   if (estimate || state.intervalKm === null || state.intervalAmount === null) return estimate;
-  return { distanceKm: state.intervalKm, amount: state.intervalAmount, amountUnit: tank.amountUnit, isEstimate: false };
+  return {
+    distanceKm: state.intervalKm,
+    amount: state.intervalAmount,
+    amountUnit: tank.amountUnit,
+    isEstimate: false,
+  };
 }
 
 export function listGarageVehicles(database: Database): GarageVehicle[] {
@@ -94,6 +105,9 @@ export function getMonthSummary(database: Database, today: LocalDate): MonthSumm
     costs: getCosts(database, scope),
     distanceKm: getDistanceKm(database, scope),
     fillUpCount: countFuelEntries(database, scope),
-    trend: listMonthlyCosts(database, { ...scope, period: getRecentMonths(today, TREND_MONTH_COUNT) }),
+    trend: listMonthlyCosts(database, {
+      ...scope,
+      period: getRecentMonths(today, TREND_MONTH_COUNT),
+    }),
   };
 }

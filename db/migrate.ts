@@ -8,8 +8,12 @@ export type Migrations = Parameters<typeof migrate>[1];
 
 /** The number of migrations that have been applied to `database`. */
 export function getSchemaVersion(database: Database): number {
-  const journalTables = database.all(sql`select 1 from sqlite_master where name = '__drizzle_migrations'`);
-  return journalTables.length === 0 ? 0 : database.all(sql`select 1 from __drizzle_migrations`).length;
+  const journalTables = database.all(
+    sql`select 1 from sqlite_master where name = '__drizzle_migrations'`,
+  );
+  return journalTables.length === 0
+    ? 0
+    : database.all(sql`select 1 from __drizzle_migrations`).length;
 }
 
 /** Applies the pending `migrations` in one transaction and leaves foreign keys enabled. */
@@ -17,7 +21,9 @@ export async function migrateDatabase(database: Database, migrations: Migrations
   const schemaVersion = getSchemaVersion(database);
   const latestVersion = migrations.journal.entries.length;
   if (schemaVersion > latestVersion) {
-    throw new Error(`Database schema version ${schemaVersion} is newer than the supported version ${latestVersion}`);
+    throw new Error(
+      `Database schema version ${schemaVersion} is newer than the supported version ${latestVersion}`,
+    );
   }
 
   if (schemaVersion < latestVersion) {
@@ -26,7 +32,9 @@ export async function migrateDatabase(database: Database, migrations: Migrations
     await migrate(database as ExpoSQLiteDatabase, migrations);
     const violations = database.all(sql`pragma foreign_key_check`);
     if (violations.length > 0) {
-      throw new Error(`Migration to version ${latestVersion} left ${violations.length} foreign key violations`);
+      throw new Error(
+        `Migration to version ${latestVersion} left ${violations.length} foreign key violations`,
+      );
     }
   }
   database.run(sql`pragma foreign_keys = on`);

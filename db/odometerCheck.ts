@@ -2,7 +2,11 @@ import { and, eq, gt, ne, sql } from "drizzle-orm";
 
 import { getDatePart } from "@/lib/dates/localDate";
 import type { Tank } from "@/lib/fuel/fuelTypes";
-import { type OdometerConflict, OdometerConflictError, type Reading } from "@/lib/odometer/readings";
+import {
+  type OdometerConflict,
+  OdometerConflictError,
+  type Reading,
+} from "@/lib/odometer/readings";
 
 import type { Database } from "./database";
 import { READING_TABLES } from "./odometer";
@@ -74,7 +78,10 @@ function findDuplicateFillUp(
   return row ? { source: "fuel", date: row.date, odometerKm } : null;
 }
 
-export function findOdometerConflict(database: Database, candidate: ReadingCandidate): OdometerConflict | null {
+export function findOdometerConflict(
+  database: Database,
+  candidate: ReadingCandidate,
+): OdometerConflict | null {
   const previous = findAdjacentReading(database, candidate, "previous");
   if (previous && candidate.odometerKm < previous.odometerKm) {
     return { kind: "belowPrevious", reading: previous };
@@ -96,6 +103,8 @@ export function admitReading(database: Database, candidate: ReadingCandidate): v
   database
     .update(vehicles)
     .set({ startOdometerKm: candidate.odometerKm })
-    .where(and(eq(vehicles.id, candidate.vehicleId), gt(vehicles.startOdometerKm, candidate.odometerKm)))
+    .where(
+      and(eq(vehicles.id, candidate.vehicleId), gt(vehicles.startOdometerKm, candidate.odometerKm)),
+    )
     .run();
 }

@@ -17,7 +17,12 @@ export function listPhotoPaths(database: Database, vehicleId?: string): string[]
     database
       .select({ path: sql<string>`${column.path}` })
       .from(column.path.table)
-      .where(and(isNotNull(column.path), vehicleId === undefined ? undefined : eq(column.vehicleId, vehicleId)))
+      .where(
+        and(
+          isNotNull(column.path),
+          vehicleId === undefined ? undefined : eq(column.vehicleId, vehicleId),
+        ),
+      )
       .all()
       .map((row) => row.path),
   );

@@ -32,6 +32,9 @@ export function insertRows<Table extends SQLiteTable>(
 ): void {
   const placeholders: Record<string, Placeholder> = {};
   for (const key of Object.keys(getTableColumns(table))) placeholders[key] = sql.placeholder(key);
-  const statement = database.insert(table).values(placeholders as SQLiteInsertValue<Table>).prepare();
+  const statement = database
+    .insert(table)
+    .values(placeholders as SQLiteInsertValue<Table>)
+    .prepare();
   for (const row of rows) statement.run(row);
 }

@@ -22,7 +22,11 @@ export interface RecordCount {
 /** How many records of each kind belong to the vehicle. Kinds without records are left out. */
 export function countVehicleRecords(database: Database, vehicleId: string): RecordCount[] {
   const counts: RecordCount[] = RECORD_TABLES.map(({ kind, table }) => {
-    const row = database.select({ value: count() }).from(table).where(eq(table.vehicleId, vehicleId)).get();
+    const row = database
+      .select({ value: count() })
+      .from(table)
+      .where(eq(table.vehicleId, vehicleId))
+      .get();
     return { kind, count: row?.value ?? 0 };
   });
   counts.push({ kind: "photos", count: listPhotoPaths(database, vehicleId).length });

@@ -7,7 +7,11 @@ import { type Vehicle, vehicles } from "./schema/vehicles";
 export const BY_VEHICLE_NAME = sql`${vehicles.name} collate nocase`;
 
 export function getVehicle(database: Database, id: string): Vehicle {
-  return requireRow(database.select().from(vehicles).where(eq(vehicles.id, id)).get(), "vehicles", id);
+  return requireRow(
+    database.select().from(vehicles).where(eq(vehicles.id, id)).get(),
+    "vehicles",
+    id,
+  );
 }
 
 /** Every vehicle by name, with the archived ones last. */

@@ -15,7 +15,9 @@ function createAppDriver(page: Page, testInfo: TestInfo) {
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const findings = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
-      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+      );
     expect.soft(findings, `Accessibility of ${stateName}`).toEqual([]);
   }
 
@@ -49,18 +51,27 @@ function createAppDriver(page: Page, testInfo: TestInfo) {
     },
 
     /** Presses the control named `name` and answers the file chooser that it opens. */
-    async chooseFile(name: string | RegExp, file: { name: string; mimeType: string; buffer: Buffer }) {
-      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), driver.pressControl(name)]);
+    async chooseFile(
+      name: string | RegExp,
+      file: { name: string; mimeType: string; buffer: Buffer },
+    ) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent("filechooser"),
+        driver.pressControl(name),
+      ]);
       await chooser.setFiles(file);
     },
 
-    expectText: (text: string | RegExp) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+    expectText: (text: string | RegExp) =>
+      expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
 
     /** Marks a state of the UI: `npm run screenshots` captures it, and `npm run test:e2e` audits it. */
     async captureState(stateName: string) {
       await page.waitForTimeout(RENDER_DELAY_MS);
       const { outputDirectory } = testInfo.project.metadata;
-      await (outputDirectory ? saveScreenshots(outputDirectory, stateName) : expectAccessible(stateName));
+      await (outputDirectory
+        ? saveScreenshots(outputDirectory, stateName)
+        : expectAccessible(stateName));
     },
   };
   return driver;
@@ -74,11 +85,18 @@ export const test = base.extend<{ app: AppDriver }>({
     const problems: string[] = [];
     page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
     page.on("pageerror", (error) => problems.push(String(error.stack)));
-    page.on("request", (request) => !LOCAL_URL_PATTERN.test(request.url()) && problems.push(`Non-local request: ${request.url()}`));
+    page.on(
+      "request",
+      (request) =>
+        !LOCAL_URL_PATTERN.test(request.url()) &&
+        problems.push(`Non-local request: ${request.url()}`),
+    );
 
     const app = createAppDriver(page, testInfo);
     await runTest(app);
-    expect(problems.filter((problem) => !app.expectedErrors.some((pattern) => pattern.test(problem)))).toEqual([]);
+    expect(
+      problems.filter((problem) => !app.expectedErrors.some((pattern) => pattern.test(problem))),
+    ).toEqual([]);
   },
 });
 

@@ -12,5 +12,9 @@ export async function drawPaperPhoto(page: Page, lines: string[]) {
     textLines.forEach((line, index) => context.fillText(line, 60, 180 + index * 70));
     return canvas.toDataURL("image/jpeg");
   }, lines);
-  return { name: "photo.jpg", mimeType: "image/jpeg", buffer: Buffer.from(dataUrl.split(",")[1], "base64") };
+  return {
+    name: "photo.jpg",
+    mimeType: "image/jpeg",
+    buffer: Buffer.from(dataUrl.split(",")[1], "base64"),
+  };
 }

@@ -57,7 +57,8 @@ export function usePagedQuery<Item>(
     queryKey,
     queryFn: ({ pageParam }) => readPage(database, { limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null),
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
     select: flattenPages<Item>,
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),

@@ -31,11 +31,14 @@ export function useDialog() {
   const openDialog = useRequiredContext(DialogContext, "DialogContext");
 
   /** Resolves to the value of the chosen action, or null when the dialog is dismissed. */
-  function requestChoice<Value extends string>(request: DialogRequest<Value>): Promise<Value | null> {
+  function requestChoice<Value extends string>(
+    request: DialogRequest<Value>,
+  ): Promise<Value | null> {
     return new Promise((resolve) => {
       openDialog({
         ...request,
-        onAnswer: (index) => resolve(index === null ? null : (request.actions[index]?.value ?? null)),
+        onAnswer: (index) =>
+          resolve(index === null ? null : (request.actions[index]?.value ?? null)),
       });
     });
   }
@@ -46,7 +49,10 @@ export function useDialog() {
     ...text
   }: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
     const variant = isDestructive ? "danger" : "primary";
-    const choice = await requestChoice({ ...text, actions: [{ value: "confirm", label: confirmLabel, variant }] });
+    const choice = await requestChoice({
+      ...text,
+      actions: [{ value: "confirm", label: confirmLabel, variant }],
+    });
     return choice !== null;
   }
 

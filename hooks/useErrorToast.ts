@@ -13,7 +13,9 @@ export function useErrorToast(): (error: unknown) => void {
   return useCallback(
     (error) => {
       if (!(error instanceof UserFacingError)) logError(error);
-      toast.error(translate("common.errors.action"), { description: describeError(error, translate) });
+      toast.error(translate("common.errors.action"), {
+        description: describeError(error, translate),
+      });
     },
     [logError, translate],
   );

@@ -5,9 +5,13 @@ import { listRecentStations } from "@/db/fuelSuggestions";
 import { useDatabaseQuery, usePagedQuery } from "./useDatabaseQuery";
 
 export function useFuelEntries(vehicleId: string) {
-  return usePagedQuery(["fuelEntries", vehicleId], (database, page) => listFuelEntries(database, vehicleId, page));
+  return usePagedQuery(["fuelEntries", vehicleId], (database, page) =>
+    listFuelEntries(database, vehicleId, page),
+  );
 }
 
 export function useRecentStations(chain: Chain) {
-  return useDatabaseQuery(["recentStations", chain], (database) => listRecentStations(database, chain));
+  return useDatabaseQuery(["recentStations", chain], (database) =>
+    listRecentStations(database, chain),
+  );
 }

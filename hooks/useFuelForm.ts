@@ -44,11 +44,15 @@ export function useFuelFormSnapshot(target: FuelFormTarget) {
     }
     const vehicle = getVehicle(database, target.vehicleId);
     const suggestion = getFuelSuggestion(database, vehicle, { station: target.station });
-    const values = getNewFuelFormValues(codecs, getAmountUnit(suggestion.fuelType, vehicle.cngUnit), {
-      ...suggestion,
-      vehicleId: vehicle.id,
-      date: toLocalDateTime(clock.getNow()),
-    });
+    const values = getNewFuelFormValues(
+      codecs,
+      getAmountUnit(suggestion.fuelType, vehicle.cngUnit),
+      {
+        ...suggestion,
+        vehicleId: vehicle.id,
+        date: toLocalDateTime(clock.getNow()),
+      },
+    );
     return { vehicle, stored: null, values };
   });
 }
@@ -67,7 +71,11 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
     defaultValues: values,
     resolver: (currentValues, ...resolverArgs) => {
       const amountUnit = getAmountUnit(currentValues.fuelType, vehicle.cngUnit);
-      const schema = createFuelFormSchema(localization, { costTexts: currentValues, amountUnit, stored });
+      const schema = createFuelFormSchema(localization, {
+        costTexts: currentValues,
+        amountUnit,
+        stored,
+      });
       return zodResolver(schema)(currentValues, ...resolverArgs);
     },
   });
@@ -81,19 +89,26 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
 
   function editCostField(field: CostField, text: string) {
     const texts = calculator.editField(form.getValues(), field, text);
-    if (field === "unitPrice" || texts.costFieldOrder[2] === "unitPrice") isPriceSuggestedRef.current = false;
+    if (field === "unitPrice" || texts.costFieldOrder[2] === "unitPrice")
+      isPriceSuggestedRef.current = false;
     updateValues(texts);
   }
 
   /** Switches the vehicle or fuel. A new entry takes that tank's suggestions. */
   function selectTank(nextVehicle: Vehicle, nextFuelType?: DispensedFuel) {
-    const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, { fuelType: nextFuelType });
-    const nextCalculator = createCostCalculator(localization, getAmountUnit(suggestion.fuelType, nextVehicle.cngUnit));
+    const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, {
+      fuelType: nextFuelType,
+    });
+    const nextCalculator = createCostCalculator(
+      localization,
+      getAmountUnit(suggestion.fuelType, nextVehicle.cngUnit),
+    );
     setVehicle(nextVehicle);
     updateValues({
       vehicleId: nextVehicle.id,
       ...(stored ? { fuelType: suggestion.fuelType } : suggestion),
-      ...(isPriceSuggestedRef.current && nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
+      ...(isPriceSuggestedRef.current &&
+        nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }
 
@@ -102,11 +117,24 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
     updateValues({
       stationName: station?.stationName ?? null,
       stationId: station?.stationId ?? null,
-      ...(unitPrice !== null && isPriceSuggestedRef.current && calculator.suggestUnitPrice(form.getValues(), unitPrice)),
+      ...(unitPrice !== null &&
+        isPriceSuggestedRef.current &&
+        calculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }
 
-  const parseAmount = (current: FuelFormValues) => calculator.getCodec(current, "amount").parseText(current.amount);
+  const parseAmount = (current: FuelFormValues) =>
+    calculator.getCodec(current, "amount").parseText(current.amount);
 
-  return { form, vehicle, tank, stored, parseAmount, updateValues, editCostField, selectTank, selectStation };
+  return {
+    form,
+    vehicle,
+    tank,
+    stored,
+    parseAmount,
+    updateValues,
+    editCostField,
+    selectTank,
+    selectStation,
+  };
 }

@@ -26,33 +26,52 @@ export function useFuelPreview({ form, vehicle, tank, stored, parseAmount }: Fue
   const amount = useWatch({ control: form.control, compute: parseAmount });
   const odometerKm = codecs.distance.parseText(odometerText);
   const chain = { vehicleId: vehicle.id, tank: tank.tank };
-  const candidate = odometerKm !== null && amount ? { ...chain, id: stored?.id, date, odometerKm, amount, isFull, missedPrevious } : null;
+  const candidate =
+    odometerKm !== null && amount
+      ? { ...chain, id: stored?.id, date, odometerKm, amount, isFull, missedPrevious }
+      : null;
 
-  const { data: history } = useDatabaseQuery(["efficiencyHistory", vehicle.id, tank], (database) => ({
-    average: findAverageEfficiency(database, vehicle.id, tank),
-    median: findMedianKmPerAmount(database, chain),
-  }));
-  const { data: preview } = useDatabaseQuery(["intervalPreview", candidate], (database) =>
-    candidate && !findOdometerConflict(database, candidate) ? { interval: previewInterval(database, candidate) } : null,
+  const { data: history } = useDatabaseQuery(
+    ["efficiencyHistory", vehicle.id, tank],
+    (database) => ({
+      average: findAverageEfficiency(database, vehicle.id, tank),
+      median: findMedianKmPerAmount(database, chain),
+    }),
   );
-  const efficiency = preview?.interval && { ...preview.interval, amountUnit: tank.amountUnit, isEstimate: false };
+  const { data: preview } = useDatabaseQuery(["intervalPreview", candidate], (database) =>
+    candidate && !findOdometerConflict(database, candidate)
+      ? { interval: previewInterval(database, candidate) }
+      : null,
+  );
+  const efficiency = preview?.interval && {
+    ...preview.interval,
+    amountUnit: tank.amountUnit,
+    isEstimate: false,
+  };
 
   function compareWithAverage(current: Efficiency): string | null {
     if (!history?.average) return null;
-    const improvement = computeImprovement(current, history.average, getEfficiencyUnit(tank.amountUnit, settings));
+    const improvement = computeImprovement(
+      current,
+      history.average,
+      getEfficiencyUnit(tank.amountUnit, settings),
+    );
     if (Math.abs(improvement) < MIN_NOTABLE_CHANGE) return translate("fuel.preview.same");
     const percent = formatter.formatPercent(Math.abs(improvement));
     return translate(improvement > 0 ? "fuel.preview.better" : "fuel.preview.worse", { percent });
   }
 
   function describeResult(): string | undefined {
-    if (efficiency) return joinDetails(formatter.formatEfficiency(efficiency), compareWithAverage(efficiency));
+    if (efficiency)
+      return joinDetails(formatter.formatEfficiency(efficiency), compareWithAverage(efficiency));
     return preview ? translate(isFull ? "fuel.preview.first" : "fuel.preview.partial") : undefined;
   }
 
   return {
     resultText: describeResult(),
     efficiencyText: efficiency && formatter.formatEfficiency(efficiency),
-    isUnloggedFillUpLikely: Boolean(efficiency && history?.median && suggestsUnloggedFillUp(efficiency, history.median)),
+    isUnloggedFillUpLikely: Boolean(
+      efficiency && history?.median && suggestsUnloggedFillUp(efficiency, history.median),
+    ),
   };
 }

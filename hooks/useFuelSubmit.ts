@@ -19,20 +19,42 @@ export function useFuelSubmit({ form, tank, stored }: FuelFormState) {
   const saveEntry = useCommand(saveFuelEntry);
 
   async function reviewUnitPrice(input: FuelEntryInput): Promise<FuelEntryInput | null> {
-    const lastUnitPrice = findLastPaidUnitPrice(database, { vehicleId: input.vehicleId, tank: tank.tank });
+    const lastUnitPrice = findLastPaidUnitPrice(database, {
+      vehicleId: input.vehicleId,
+      tank: tank.tank,
+    });
     const isUnchanged = input.unitPrice === stored?.unitPrice;
-    if (isUnchanged || lastUnitPrice === null || !suggestsMinorUnitPrice(input.unitPrice, lastUnitPrice)) return input;
+    if (
+      isUnchanged ||
+      lastUnitPrice === null ||
+      !suggestsMinorUnitPrice(input.unitPrice, lastUnitPrice)
+    )
+      return input;
 
     const [, , calculatedField] = form.getValues("costFieldOrder");
-    const corrected = { ...input, ...convertMinorUnitPrice(input, calculatedField, formatter.currencyDecimals) };
-    const formatPrice = (unitPrice: number) => formatter.formatUnitPrice(unitPrice, tank.amountUnit);
+    const corrected = {
+      ...input,
+      ...convertMinorUnitPrice(input, calculatedField, formatter.currencyDecimals),
+    };
+    const formatPrice = (unitPrice: number) =>
+      formatter.formatUnitPrice(unitPrice, tank.amountUnit);
     const price = formatPrice(input.unitPrice);
     const choice = await requestChoice({
-      title: translate("fuel.priceCheck.title", { price, unit: formatter.getAmountUnitLabel(tank.amountUnit) }),
+      title: translate("fuel.priceCheck.title", {
+        price,
+        unit: formatter.getAmountUnitLabel(tank.amountUnit),
+      }),
       message: translate("fuel.priceCheck.message", { lastPrice: formatPrice(lastUnitPrice) }),
       actions: [
-        { value: "correct", label: translate("fuel.priceCheck.correct", { price: formatPrice(corrected.unitPrice) }) },
-        { value: "keep", label: translate("fuel.priceCheck.keep", { price }), variant: "secondary" },
+        {
+          value: "correct",
+          label: translate("fuel.priceCheck.correct", { price: formatPrice(corrected.unitPrice) }),
+        },
+        {
+          value: "keep",
+          label: translate("fuel.priceCheck.keep", { price }),
+          variant: "secondary",
+        },
       ],
     });
     return choice && { correct: corrected, keep: input }[choice];

@@ -1,5 +1,10 @@
 import { listRecentManualReadings } from "@/db/manualReadings";
-import { findAdjacentReading, findOdometerConflict, type ReadingCandidate, type ReadingPosition } from "@/db/odometerCheck";
+import {
+  findAdjacentReading,
+  findOdometerConflict,
+  type ReadingCandidate,
+  type ReadingPosition,
+} from "@/db/odometerCheck";
 import { getVehicle } from "@/db/vehicles";
 import { MAX_UNCONFIRMED_JUMP_KM } from "@/lib/odometer/readings";
 
@@ -16,7 +21,9 @@ export function usePreviousReading(position: ReadingPosition) {
 }
 
 export function useManualReadings(vehicleId: string) {
-  return useDatabaseQuery(["manualReadings", vehicleId], (database) => listRecentManualReadings(database, vehicleId));
+  return useDatabaseQuery(["manualReadings", vehicleId], (database) =>
+    listRecentManualReadings(database, vehicleId),
+  );
 }
 
 interface ReviewOptions {
@@ -33,7 +40,10 @@ export function useOdometerReview() {
   const { requestConfirmation } = useDialog();
   const formatReading = (odometerKm: number) => formatter.formatDistance(odometerKm, 0, 1);
 
-  return async (candidate: ReadingCandidate, { storedKm, onConflict }: ReviewOptions): Promise<boolean> => {
+  return async (
+    candidate: ReadingCandidate,
+    { storedKm, onConflict }: ReviewOptions,
+  ): Promise<boolean> => {
     const conflict = findOdometerConflict(database, candidate);
     if (conflict) {
       const { source, date, odometerKm } = conflict.reading;
@@ -54,19 +64,27 @@ export function useOdometerReview() {
     if (candidate.odometerKm < startOdometerKm) {
       return requestConfirmation({
         title: translate("odometer.belowStart.title"),
-        message: translate("odometer.belowStart.message", { vehicle: name, start: formatReading(startOdometerKm), odometer }),
+        message: translate("odometer.belowStart.message", {
+          vehicle: name,
+          start: formatReading(startOdometerKm),
+          odometer,
+        }),
         confirmLabel: translate("odometer.belowStart.confirm"),
         cancelLabel,
       });
     }
 
-    const previousKm = findAdjacentReading(database, candidate, "previous")?.odometerKm ?? startOdometerKm;
+    const previousKm =
+      findAdjacentReading(database, candidate, "previous")?.odometerKm ?? startOdometerKm;
     const jumpKm = candidate.odometerKm - previousKm;
     // A starting odometer of zero means that the user left it empty.
     if (previousKm === 0 || jumpKm <= MAX_UNCONFIRMED_JUMP_KM) return true;
     return requestConfirmation({
       title: translate("odometer.jump.title", { odometer }),
-      message: translate("odometer.jump.message", { distance: formatReading(jumpKm), previous: formatReading(previousKm) }),
+      message: translate("odometer.jump.message", {
+        distance: formatReading(jumpKm),
+        previous: formatReading(previousKm),
+      }),
       confirmLabel: translate("odometer.jump.confirm"),
       cancelLabel,
     });

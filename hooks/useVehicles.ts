@@ -22,7 +22,9 @@ export function useGarage() {
 }
 
 export function useVehicleSummary(vehicleId: string) {
-  return useDatabaseQuery(["vehicleSummary", vehicleId], (database) => getVehicleSummary(database, vehicleId));
+  return useDatabaseQuery(["vehicleSummary", vehicleId], (database) =>
+    getVehicleSummary(database, vehicleId),
+  );
 }
 
 export type VehicleSnapshot = NonNullable<ReturnType<typeof useVehicleSnapshot>["data"]>;

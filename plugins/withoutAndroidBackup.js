@@ -32,7 +32,10 @@ module.exports = function withoutAndroidBackup(config) {
   return withDangerousMod(configWithManifest, [
     "android",
     async (modConfig) => {
-      const xmlDirectory = path.join(modConfig.modRequest.platformProjectRoot, "app/src/main/res/xml");
+      const xmlDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        "app/src/main/res/xml",
+      );
       await mkdir(xmlDirectory, { recursive: true });
       await writeFile(path.join(xmlDirectory, `${RULES_NAME}.xml`), RULES_XML);
       return modConfig;

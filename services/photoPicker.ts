@@ -1,9 +1,7 @@
 export type PhotoSource = "camera" | "library";
 
 export type PhotoPickResult =
-  | { status: "picked"; uri: string }
-  | { status: "cancelled" }
-  | { status: "denied" };
+  { status: "picked"; uri: string } | { status: "cancelled" } | { status: "denied" };
 
 export interface PhotoPicker {
   /** A picked photo is a downscaled JPEG in the cache directory, without location metadata. */

@@ -25,7 +25,10 @@ function createQueryClient({ logError }: Services): QueryClient {
   });
 }
 
-export async function startAppInstance(services: Services, nativeViews: NativeViews): Promise<AppInstance> {
+export async function startAppInstance(
+  services: Services,
+  nativeViews: NativeViews,
+): Promise<AppInstance> {
   const database = await services.openDatabase();
   await deleteOrphanedPhotos({ ...services, database }).catch(services.logError);
   return {

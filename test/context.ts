@@ -37,7 +37,11 @@ export function createLocale(languageTag: string): DeviceLocale {
 /** The locale, settings and localization of a test: by default Irish English, km, litres, km/L and euros. */
 export function createTestLocalization({ languageTag = "en-IE", ...options }: TestOptions = {}) {
   const locale = createLocale(languageTag);
-  const settings: Settings = { ...getDefaultSettings(locale), ...TEST_SETTINGS, ...options.settings };
+  const settings: Settings = {
+    ...getDefaultSettings(locale),
+    ...TEST_SETTINGS,
+    ...options.settings,
+  };
   return { locale, settings, ...createLocalization(locale, settings, createI18n().t) };
 }
 

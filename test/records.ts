@@ -8,7 +8,10 @@ import { toMilli } from "@/lib/units/money";
 import type { VehicleInput } from "@/lib/vehicles/vehicleForm";
 
 /** Saves a petrol car named "Blue Hatch" that starts at 10,000 km, and returns its id. */
-export function addVehicle(context: CommandContext, overrides: Partial<VehicleInput> & { id?: string } = {}) {
+export function addVehicle(
+  context: CommandContext,
+  overrides: Partial<VehicleInput> & { id?: string } = {},
+) {
   return saveVehicle(context, {
     name: "Blue Hatch",
     type: "car",
@@ -53,13 +56,21 @@ export function addFillUp(context: CommandContext, vehicleId: string, fillUp: Fi
 export async function addFillUps(context: CommandContext, vehicleId: string, fillUps: FillUp[]) {
   const ids: string[] = [];
   for (const [index, fillUp] of fillUps.entries()) {
-    ids.push(await addFillUp(context, vehicleId, { date: `${addDays("2026-12-01", index)}T12:00:00`, ...fillUp }));
+    ids.push(
+      await addFillUp(context, vehicleId, {
+        date: `${addDays("2026-12-01", index)}T12:00:00`,
+        ...fillUp,
+      }),
+    );
   }
   return ids;
 }
 
 /** Writes a photo to the cache, as the photo picker does. */
-export async function createPickedPhoto({ fileStore, generateId }: CommandContext, content: string | Uint8Array = "photo"): Promise<PhotoInput> {
+export async function createPickedPhoto(
+  { fileStore, generateId }: CommandContext,
+  content: string | Uint8Array = "photo",
+): Promise<PhotoInput> {
   const uri = fileStore.getCacheUri(`${generateId()}.jpg`);
   await fileStore.writeFile(uri, content);
   return { kind: "picked", uri };

@@ -7,10 +7,26 @@ import { PaymentMethodField } from "@/components/ui/fuel/PaymentMethodField";
 import { StationField } from "@/components/ui/fuel/StationField";
 import { OdometerField } from "@/components/ui/odometer/OdometerField";
 import { PhotoField } from "@/components/ui/photos/PhotoField";
-import { ChipRow, ChipSelect, DateChip, FormScreen, FormTextField, Notice, QueryScreen, Section, SegmentedControl, SwitchRow } from "@/components/ui/primitives";
+import {
+  ChipRow,
+  ChipSelect,
+  DateChip,
+  FormScreen,
+  FormTextField,
+  Notice,
+  QueryScreen,
+  Section,
+  SegmentedControl,
+  SwitchRow,
+} from "@/components/ui/primitives";
 import { VehicleChip } from "@/components/ui/vehicles/VehicleSelect";
 import { useCommand } from "@/hooks/useCommand";
-import { type FuelFormSnapshot, type FuelFormTarget, useFuelForm, useFuelFormSnapshot } from "@/hooks/useFuelForm";
+import {
+  type FuelFormSnapshot,
+  type FuelFormTarget,
+  useFuelForm,
+  useFuelFormSnapshot,
+} from "@/hooks/useFuelForm";
 import { useFuelPreview } from "@/hooks/useFuelPreview";
 import { useFuelSubmit } from "@/hooks/useFuelSubmit";
 import { useLocalization } from "@/hooks/useLocalization";
@@ -41,7 +57,10 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
   const wording = { context: tank.tank };
   const fuelSelect = {
     label: translate("fuel.form.fuelType"),
-    options: listAcceptedFuels(vehicle).map((value) => ({ value, label: translate(`fuel.types.${value}`) })),
+    options: listAcceptedFuels(vehicle).map((value) => ({
+      value,
+      label: translate(`fuel.types.${value}`),
+    })),
     value: fuelType,
     onChange: (value: typeof fuelType) => selectTank(vehicle, value),
   };
@@ -52,7 +71,11 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
       form={form}
       submitLabel={translate("fuel.form.save", wording)}
       submitDetail={preview.resultText}
-      onSubmit={async (input) => ((await submitEntry(input)) ? joinDetails(translate("fuel.form.saved", wording), preview.efficiencyText) : null)}
+      onSubmit={async (input) =>
+        (await submitEntry(input))
+          ? joinDetails(translate("fuel.form.saved", wording), preview.efficiencyText)
+          : null
+      }
       deletion={
         stored && {
           label: translate("fuel.delete.label", wording),
@@ -65,10 +88,20 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
     >
       <ChipRow>
         <VehicleChip vehicleId={vehicle.id} onSelect={selectTank} />
-        <DateChip mode="datetime" label={translate("common.date")} value={date} onChange={(value) => updateValues({ date: value })} />
+        <DateChip
+          mode="datetime"
+          label={translate("common.date")}
+          value={date}
+          onChange={(value) => updateValues({ date: value })}
+        />
       </ChipRow>
       {vehicle.secondFuelType && <SegmentedControl {...fuelSelect} />}
-      <OdometerField autoFocus={!stored} control={control} name="odometerKm" position={{ id: stored?.id, vehicleId: vehicle.id, date }} />
+      <OdometerField
+        autoFocus={!stored}
+        control={control}
+        name="odometerKm"
+        position={{ id: stored?.id, vehicleId: vehicle.id, date }}
+      />
       <CostFields state={state} />
       {preview.isUnloggedFillUpLikely && (
         <Notice
@@ -76,7 +109,10 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
           icon="help-circle-outline"
           title={translate("fuel.form.unloggedTitle")}
           message={translate("fuel.form.unloggedMessage", { efficiency: preview.efficiencyText })}
-          action={{ label: translate("fuel.form.unloggedAction"), onPress: () => updateValues({ missedPrevious: true }) }}
+          action={{
+            label: translate("fuel.form.unloggedAction"),
+            onPress: () => updateValues({ missedPrevious: true }),
+          }}
         />
       )}
       <SegmentedControl
@@ -88,7 +124,10 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
         value={isFull}
         onChange={(value) => updateValues({ isFull: value })}
       />
-      <PaymentMethodField value={paymentMethodId} onChange={(value) => updateValues({ paymentMethodId: value })} />
+      <PaymentMethodField
+        value={paymentMethodId}
+        onChange={(value) => updateValues({ paymentMethodId: value })}
+      />
       <StationField state={state} />
       <SwitchRow
         label={translate("fuel.form.missed", wording)}
@@ -101,8 +140,18 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
           <ChipSelect {...fuelSelect} />
         </Section>
       )}
-      <PhotoField label={translate("fuel.form.receipt")} value={receipt} onChange={(value) => updateValues({ receipt: value })} />
-      <FormTextField multiline control={control} name="notes" label={translate("common.notes")} placeholder={translate("common.optional")} />
+      <PhotoField
+        label={translate("fuel.form.receipt")}
+        value={receipt}
+        onChange={(value) => updateValues({ receipt: value })}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="notes"
+        label={translate("common.notes")}
+        placeholder={translate("common.optional")}
+      />
     </FormScreen>
   );
 }

@@ -17,7 +17,13 @@ export function FuelTab({ summary, header }: VehicleTabProps) {
         query={useFuelEntries(vehicleId)}
         header={header}
         formatMonthTotal={(entry) => formatter.formatMoney(entry.monthTotalMilli)}
-        renderItem={(entry) => <FuelEntryRow entry={entry} summary={summary} onPress={() => navigation.navigate("FuelForm", { entryId: entry.id })} />}
+        renderItem={(entry) => (
+          <FuelEntryRow
+            entry={entry}
+            summary={summary}
+            onPress={() => navigation.navigate("FuelForm", { entryId: entry.id })}
+          />
+        )}
         empty={
           <EmptyState
             icon={fuelType === "electric" ? "ev-station" : "gas-station"}
@@ -27,7 +33,10 @@ export function FuelTab({ summary, header }: VehicleTabProps) {
         }
       />
       <ScreenFooter>
-        <Button label={translate("fuel.add", wording)} onPress={() => navigation.navigate("FuelForm", { vehicleId })} />
+        <Button
+          label={translate("fuel.add", wording)}
+          onPress={() => navigation.navigate("FuelForm", { vehicleId })}
+        />
       </ScreenFooter>
     </>
   );

@@ -10,8 +10,16 @@ export function EmptyGarage() {
   const { distanceUnit } = useSettings();
   return (
     <ScrollContent>
-      <EmptyState size="screen" icon="car-side" title={translate("garage.empty.title")} message={translate(`garage.empty.message_${distanceUnit}`)}>
-        <Button label={translate("vehicles.add")} onPress={() => navigation.navigate("VehicleForm", {})} />
+      <EmptyState
+        size="screen"
+        icon="car-side"
+        title={translate("garage.empty.title")}
+        message={translate(`garage.empty.message_${distanceUnit}`)}
+      >
+        <Button
+          label={translate("vehicles.add")}
+          onPress={() => navigation.navigate("VehicleForm", {})}
+        />
       </EmptyState>
     </ScrollContent>
   );

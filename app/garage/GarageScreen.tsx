@@ -21,7 +21,13 @@ export function GarageScreen() {
         <Screen
           kind="tab"
           title={title}
-          actions={<IconButton icon="cog-outline" label={translate("settings.title")} onPress={() => navigation.navigate("Settings")} />}
+          actions={
+            <IconButton
+              icon="cog-outline"
+              label={translate("settings.title")}
+              onPress={() => navigation.navigate("Settings")}
+            />
+          }
         >
           {vehicles.length === 0 ? (
             <EmptyGarage />
@@ -32,13 +38,22 @@ export function GarageScreen() {
                 <>
                   <MonthHero summary={month} />
                   {lastUsedVehicleId === null ? (
-                    <Notice icon="archive-outline" title={translate("garage.allArchived")} message={translate("garage.allArchivedHint")} />
+                    <Notice
+                      icon="archive-outline"
+                      title={translate("garage.allArchived")}
+                      message={translate("garage.allArchivedHint")}
+                    />
                   ) : (
                     <Shortcuts vehicleId={lastUsedVehicleId} />
                   )}
                 </>
               }
-              renderVehicle={(vehicle) => <VehicleRow vehicle={vehicle} onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.id })} />}
+              renderVehicle={(vehicle) => (
+                <VehicleRow
+                  vehicle={vehicle}
+                  onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.id })}
+                />
+              )}
             />
           )}
         </Screen>

@@ -9,7 +9,11 @@ export function Shortcuts({ vehicleId }: { vehicleId: string }) {
   const { translate } = useLocalization();
   return (
     <Row gap="sm" align="stretch">
-      <IconCard icon="gas-station" label={translate("garage.shortcuts.fuel")} onPress={() => navigation.navigate("FuelForm", { vehicleId })} />
+      <IconCard
+        icon="gas-station"
+        label={translate("garage.shortcuts.fuel")}
+        onPress={() => navigation.navigate("FuelForm", { vehicleId })}
+      />
     </Row>
   );
 }

@@ -36,18 +36,48 @@ export function PhotoViewerScreen({ route }: StaticScreenProps<PhotoViewerParams
       <Screen
         kind="modal"
         title={title}
-        actions={<IconButton icon="share-variant-outline" label={translate("common.share")} onPress={() => runAction(() => sharing.shareFile(uri, "image/jpeg"))} />}
+        actions={
+          <IconButton
+            icon="share-variant-outline"
+            label={translate("common.share")}
+            onPress={() => runAction(() => sharing.shareFile(uri, "image/jpeg"))}
+          />
+        }
       >
         <ZoomableImage key={uri} uri={uri} label={position} />
         <ScreenFooter>
-          {caption ? <Text variant="heading" align="center">{caption}</Text> : null}
+          {caption ? (
+            <Text variant="heading" align="center">
+              {caption}
+            </Text>
+          ) : null}
           <Row gap="md">
-            {photos.length > 1 && <IconButton icon="chevron-left" label={translate("photos.previous")} disabled={index === 0} onPress={() => setIndex(index - 1)} />}
+            {photos.length > 1 && (
+              <IconButton
+                icon="chevron-left"
+                label={translate("photos.previous")}
+                disabled={index === 0}
+                onPress={() => setIndex(index - 1)}
+              />
+            )}
             <Column flex={1}>
-              {photos.length > 1 && <Text variant="label" align="center">{position}</Text>}
-              <Text variant="caption" color="onSurfaceVariant" align="center">{translate("photos.zoomHint")}</Text>
+              {photos.length > 1 && (
+                <Text variant="label" align="center">
+                  {position}
+                </Text>
+              )}
+              <Text variant="caption" color="onSurfaceVariant" align="center">
+                {translate("photos.zoomHint")}
+              </Text>
             </Column>
-            {photos.length > 1 && <IconButton icon="chevron-right" label={translate("photos.next")} disabled={index === photos.length - 1} onPress={() => setIndex(index + 1)} />}
+            {photos.length > 1 && (
+              <IconButton
+                icon="chevron-right"
+                label={translate("photos.next")}
+                disabled={index === photos.length - 1}
+                onPress={() => setIndex(index + 1)}
+              />
+            )}
           </Row>
         </ScreenFooter>
       </Screen>

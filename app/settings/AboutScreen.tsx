@@ -1,4 +1,14 @@
-import { BrandHero, Card, Column, IconTile, Row, Screen, ScrollContent, Section, Text } from "@/components/ui/primitives";
+import {
+  BrandHero,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Screen,
+  ScrollContent,
+  Section,
+  Text,
+} from "@/components/ui/primitives";
 import type { IconName } from "@/constants/icons";
 import { useServices } from "@/hooks/useAppInstance";
 import { useLocalization } from "@/hooks/useLocalization";

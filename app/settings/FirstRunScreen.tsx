@@ -1,5 +1,12 @@
 import { addDefaultPaymentMethods } from "@/commands/paymentMethods";
-import { BrandHero, Button, Screen, ScreenFooter, ScrollContent, Text } from "@/components/ui/primitives";
+import {
+  BrandHero,
+  Button,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+  Text,
+} from "@/components/ui/primitives";
 import { UnitFields } from "@/components/ui/settings/UnitFields";
 import { useAction } from "@/hooks/useAction";
 import { useCommand } from "@/hooks/useCommand";
@@ -21,11 +28,17 @@ export function FirstRunScreen() {
     <Screen>
       <ScrollContent>
         <BrandHero caption={translate("common.tagline")} />
-        <Text role="heading" variant="heading">{translate("settings.firstRun.heading")}</Text>
+        <Text role="heading" variant="heading">
+          {translate("settings.firstRun.heading")}
+        </Text>
         <UnitFields />
       </ScrollContent>
       <ScreenFooter>
-        <Button label={translate("settings.firstRun.continue")} detail={translate("settings.firstRun.noAccount")} onPress={() => runAction(completeFirstRun)} />
+        <Button
+          label={translate("settings.firstRun.continue")}
+          detail={translate("settings.firstRun.noAccount")}
+          onPress={() => runAction(completeFirstRun)}
+        />
       </ScreenFooter>
     </Screen>
   );

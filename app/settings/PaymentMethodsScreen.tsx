@@ -1,7 +1,17 @@
 import { useState } from "react";
 
 import { removePaymentMethod } from "@/commands/paymentMethods";
-import { Button, Column, EmptyState, IconButton, ListRow, QueryView, Screen, ScreenFooter, ScrollContent } from "@/components/ui/primitives";
+import {
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  ListRow,
+  QueryView,
+  Screen,
+  ScreenFooter,
+  ScrollContent,
+} from "@/components/ui/primitives";
 import { AddPaymentMethodSheet } from "@/components/ui/settings/AddPaymentMethodSheet";
 import type { PaymentMethod } from "@/db/schema/fuel";
 import { useAction } from "@/hooks/useAction";
@@ -30,7 +40,13 @@ function PaymentMethodRow({ method: { id, name } }: { method: PaymentMethod }) {
     <ListRow
       icon="wallet-outline"
       title={name}
-      trailing={<IconButton icon="trash-can-outline" label={translate("settings.paymentMethods.remove", { name })} onPress={() => runAction(confirmRemoval)} />}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          label={translate("settings.paymentMethods.remove", { name })}
+          onPress={() => runAction(confirmRemoval)}
+        />
+      }
     />
   );
 }
@@ -44,7 +60,12 @@ export function PaymentMethodsScreen() {
         <QueryView query={usePaymentMethods()}>
           {(methods) =>
             methods.length === 0 ? (
-              <EmptyState size="screen" icon="wallet-outline" title={translate("settings.paymentMethods.emptyTitle")} message={translate("settings.paymentMethods.emptyMessage")} />
+              <EmptyState
+                size="screen"
+                icon="wallet-outline"
+                title={translate("settings.paymentMethods.emptyTitle")}
+                message={translate("settings.paymentMethods.emptyMessage")}
+              />
             ) : (
               <Column gap="sm">
                 {methods.map((method) => (
@@ -56,7 +77,10 @@ export function PaymentMethodsScreen() {
         </QueryView>
       </ScrollContent>
       <ScreenFooter>
-        <Button label={translate("settings.paymentMethods.add")} onPress={() => setIsAdding(true)} />
+        <Button
+          label={translate("settings.paymentMethods.add")}
+          onPress={() => setIsAdding(true)}
+        />
       </ScreenFooter>
       {isAdding && <AddPaymentMethodSheet onClose={() => setIsAdding(false)} />}
     </Screen>

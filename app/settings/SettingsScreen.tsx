@@ -1,6 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { ListRow, Screen, ScrollContent, Section, SegmentedControl } from "@/components/ui/primitives";
+import {
+  ListRow,
+  Screen,
+  ScrollContent,
+  Section,
+  SegmentedControl,
+} from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
 import { usePaymentMethods } from "@/hooks/usePaymentMethods";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
@@ -13,7 +19,9 @@ export function SettingsScreen() {
   const { distanceUnit, volumeUnit, efficiencyFormat, currency, appearance } = useSettings();
   const updateSettings = useUpdateSettings();
   const { data: paymentMethods = [] } = usePaymentMethods();
-  const unitNames = [distanceUnit, volumeUnit, efficiencyFormat].map((unit) => translate(`units.name.${unit}`));
+  const unitNames = [distanceUnit, volumeUnit, efficiencyFormat].map((unit) =>
+    translate(`units.name.${unit}`),
+  );
 
   return (
     <Screen title={translate("settings.title")}>
@@ -21,21 +29,39 @@ export function SettingsScreen() {
         <Section title={translate("settings.appearance.label")}>
           <SegmentedControl
             label={translate("settings.appearance.label")}
-            options={APPEARANCES.map((value) => ({ value, label: translate(`settings.appearance.${value}`) }))}
+            options={APPEARANCES.map((value) => ({
+              value,
+              label: translate(`settings.appearance.${value}`),
+            }))}
             value={appearance}
             onChange={(value) => updateSettings({ appearance: value })}
           />
         </Section>
         <Section title={translate("settings.general")}>
-          <ListRow icon="ruler" tone="brand" title={translate("settings.units")} subtitle={joinDetails(...unitNames, currency)} onPress={() => navigation.navigate("Units")} />
+          <ListRow
+            icon="ruler"
+            tone="brand"
+            title={translate("settings.units")}
+            subtitle={joinDetails(...unitNames, currency)}
+            onPress={() => navigation.navigate("Units")}
+          />
           <ListRow
             icon="credit-card-outline"
             tone="brand"
             title={translate("settings.paymentMethods.title")}
-            subtitle={joinDetails(...paymentMethods.map(({ name }) => name)) || translate("settings.paymentMethods.none")}
+            subtitle={
+              joinDetails(...paymentMethods.map(({ name }) => name)) ||
+              translate("settings.paymentMethods.none")
+            }
             onPress={() => navigation.navigate("PaymentMethods")}
           />
-          <ListRow icon="information-outline" tone="brand" title={translate("settings.about.title")} subtitle={translate("settings.about.summary")} onPress={() => navigation.navigate("About")} />
+          <ListRow
+            icon="information-outline"
+            tone="brand"
+            title={translate("settings.about.title")}
+            subtitle={translate("settings.about.summary")}
+            onPress={() => navigation.navigate("About")}
+          />
         </Section>
       </ScrollContent>
     </Screen>

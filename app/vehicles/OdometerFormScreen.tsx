@@ -23,25 +23,49 @@ export function OdometerFormScreen({ route }: StaticScreenProps<{ vehicleId: str
 
   const schema = z.object({
     date: z.string(),
-    odometerKm: createFieldSchemas(translate).createRequiredNumber(codecs.distance, { max: MAX_DISTANCE_KM }, translate("odometer.required")),
+    odometerKm: createFieldSchemas(translate).createRequiredNumber(
+      codecs.distance,
+      { max: MAX_DISTANCE_KM },
+      translate("odometer.required"),
+    ),
   });
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { date: toLocalDateTime(clock.getNow()), odometerKm: "" } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { date: toLocalDateTime(clock.getNow()), odometerKm: "" },
+  });
   const date = useWatch({ control: form.control, name: "date" });
 
   async function submitReading(values: z.output<typeof schema>) {
     const reading = { ...values, vehicleId };
-    const isAccepted = await reviewOdometer(reading, { onConflict: (message) => form.setError("odometerKm", { message }) });
+    const isAccepted = await reviewOdometer(reading, {
+      onConflict: (message) => form.setError("odometerKm", { message }),
+    });
     if (!isAccepted) return null;
     await saveReading(reading);
     return translate("odometer.form.saved");
   }
 
   return (
-    <FormScreen title={translate("odometer.form.title")} form={form} submitLabel={translate("odometer.form.save")} onSubmit={submitReading}>
+    <FormScreen
+      title={translate("odometer.form.title")}
+      form={form}
+      submitLabel={translate("odometer.form.save")}
+      onSubmit={submitReading}
+    >
       <ChipRow>
-        <DateChip mode="datetime" label={translate("common.date")} value={date} onChange={(value) => form.setValue("date", value, { shouldDirty: true })} />
+        <DateChip
+          mode="datetime"
+          label={translate("common.date")}
+          value={date}
+          onChange={(value) => form.setValue("date", value, { shouldDirty: true })}
+        />
       </ChipRow>
-      <OdometerField autoFocus control={form.control} name="odometerKm" position={{ vehicleId, date }} />
+      <OdometerField
+        autoFocus
+        control={form.control}
+        name="odometerKm"
+        position={{ vehicleId, date }}
+      />
       <ManualReadingList vehicleId={vehicleId} />
     </FormScreen>
   );

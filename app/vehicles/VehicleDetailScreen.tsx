@@ -16,7 +16,13 @@ export function VehicleDetailScreen({ route }: StaticScreenProps<{ vehicleId: st
       {(summary) => (
         <Screen
           title={summary.vehicle.name}
-          actions={<IconButton icon="pencil-outline" label={translate("vehicles.edit")} onPress={() => navigation.navigate("VehicleForm", { vehicleId })} />}
+          actions={
+            <IconButton
+              icon="pencil-outline"
+              label={translate("vehicles.edit")}
+              onPress={() => navigation.navigate("VehicleForm", { vehicleId })}
+            />
+          }
         >
           <FuelTab
             summary={summary}
@@ -24,7 +30,11 @@ export function VehicleDetailScreen({ route }: StaticScreenProps<{ vehicleId: st
               <>
                 <VehicleHero summary={summary} />
                 <ChipRow scrolls>
-                  <Chip icon="counter" label={translate("odometer.form.title")} onPress={() => navigation.navigate("OdometerForm", { vehicleId })} />
+                  <Chip
+                    icon="counter"
+                    label={translate("odometer.form.title")}
+                    onPress={() => navigation.navigate("OdometerForm", { vehicleId })}
+                  />
                 </ChipRow>
               </>
             }

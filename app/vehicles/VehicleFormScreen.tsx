@@ -3,14 +3,27 @@ import { StackActions, type StaticScreenProps, useNavigation } from "@react-navi
 import { useForm, useWatch } from "react-hook-form";
 
 import { deleteVehicle, saveVehicle } from "@/commands/vehicles";
-import { FormScreen, FormTextField, IconCardSelect, QueryScreen, Section, SwitchRow } from "@/components/ui/primitives";
+import {
+  FormScreen,
+  FormTextField,
+  IconCardSelect,
+  QueryScreen,
+  Section,
+  SwitchRow,
+} from "@/components/ui/primitives";
 import { FuelSystemFields } from "@/components/ui/vehicles/FuelSystemFields";
 import { MakeField } from "@/components/ui/vehicles/MakeField";
 import { VEHICLE_TYPE_ICONS } from "@/components/ui/vehicles/VehicleLogo";
 import { useCommand } from "@/hooks/useCommand";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useVehicleSnapshot, type VehicleSnapshot } from "@/hooks/useVehicles";
-import { createVehicleFormSchema, getVehicleFormValues, selectFuels, type VehicleFormValues, type VehicleInput } from "@/lib/vehicles/vehicleForm";
+import {
+  createVehicleFormSchema,
+  getVehicleFormValues,
+  selectFuels,
+  type VehicleFormValues,
+  type VehicleInput,
+} from "@/lib/vehicles/vehicleForm";
 import { VEHICLE_TYPES } from "@/lib/vehicles/vehicleTypes";
 
 export function VehicleFormScreen({ route }: StaticScreenProps<{ vehicleId?: string }>) {
@@ -31,11 +44,15 @@ function useVehicleDeletion(snapshot: VehicleSnapshot | null) {
   if (!snapshot) return null;
 
   const { vehicle, recordCounts } = snapshot;
-  const records = recordCounts.map(({ kind, count }) => translate(`vehicles.records.${kind}`, { count })).join(", ");
+  const records = recordCounts
+    .map(({ kind, count }) => translate(`vehicles.records.${kind}`, { count }))
+    .join(", ");
   return {
     label: translate("vehicles.delete.label"),
     confirmTitle: translate("vehicles.delete.title", { name: vehicle.name }),
-    confirmMessage: records ? translate("vehicles.delete.withRecords", { records }) : translate("vehicles.delete.withoutRecords"),
+    confirmMessage: records
+      ? translate("vehicles.delete.withRecords", { records })
+      : translate("vehicles.delete.withoutRecords"),
     successMessage: translate("vehicles.delete.done"),
     onDelete: () => removeVehicle(vehicle.id),
     onLeave: () => navigation.dispatch(StackActions.popToTop()),
@@ -51,11 +68,15 @@ function VehicleForm({ title, snapshot }: { title: string; snapshot: VehicleSnap
   const form = useForm<VehicleFormValues, unknown, VehicleInput>({
     defaultValues: getVehicleFormValues(codecs, stored),
     resolver: (values, ...resolverArgs) =>
-      zodResolver(createVehicleFormSchema(localization, { fuels: values, stored, firstReadingKm }))(values, ...resolverArgs),
+      zodResolver(createVehicleFormSchema(localization, { fuels: values, stored, firstReadingKm }))(
+        values,
+        ...resolverArgs,
+      ),
   });
   const { control } = form;
   const [type, make, isArchived] = useWatch({ control, name: ["type", "make", "isArchived"] });
-  const updateValues = (changes: Partial<VehicleFormValues>) => form.setValues(changes, { shouldDirty: true });
+  const updateValues = (changes: Partial<VehicleFormValues>) =>
+    form.setValues(changes, { shouldDirty: true });
 
   async function submitVehicle(input: VehicleInput) {
     await storeVehicle({ ...input, id: stored?.id });
@@ -63,22 +84,62 @@ function VehicleForm({ title, snapshot }: { title: string; snapshot: VehicleSnap
   }
 
   return (
-    <FormScreen title={title} form={form} submitLabel={translate("vehicles.form.save")} onSubmit={submitVehicle} deletion={useVehicleDeletion(snapshot)}>
-      <FormTextField control={control} name="name" label={translate("vehicles.form.name")} placeholder={translate("vehicles.form.namePlaceholder")} autoCapitalize="words" />
-      <MakeField vehicleType={type} value={make} onChange={(value) => updateValues({ make: value })} />
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={translate("vehicles.form.save")}
+      onSubmit={submitVehicle}
+      deletion={useVehicleDeletion(snapshot)}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate("vehicles.form.name")}
+        placeholder={translate("vehicles.form.namePlaceholder")}
+        autoCapitalize="words"
+      />
+      <MakeField
+        vehicleType={type}
+        value={make}
+        onChange={(value) => updateValues({ make: value })}
+      />
       <Section title={translate("vehicles.form.type")}>
         <IconCardSelect
           label={translate("vehicles.form.type")}
-          options={VEHICLE_TYPES.map((value) => ({ value, label: translate(`vehicles.types.${value}`), icon: VEHICLE_TYPE_ICONS[value] }))}
+          options={VEHICLE_TYPES.map((value) => ({
+            value,
+            label: translate(`vehicles.types.${value}`),
+            icon: VEHICLE_TYPE_ICONS[value],
+          }))}
           value={type}
-          onChange={(value) => updateValues({ type: value, ...(value === "ev" && selectFuels("electric", null)) })}
+          onChange={(value) =>
+            updateValues({ type: value, ...(value === "ev" && selectFuels("electric", null)) })
+          }
         />
       </Section>
       <FuelSystemFields form={form} />
-      <FormTextField control={control} name="startOdometerKm" kind="number" label={translate("vehicles.form.startOdometer")} unit={formatter.distanceUnitLabel} />
-      <FormTextField control={control} name="plate" label={translate("vehicles.form.plate")} placeholder={translate("common.optional")} autoCapitalize="characters" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="startOdometerKm"
+        kind="number"
+        label={translate("vehicles.form.startOdometer")}
+        unit={formatter.distanceUnitLabel}
+      />
+      <FormTextField
+        control={control}
+        name="plate"
+        label={translate("vehicles.form.plate")}
+        placeholder={translate("common.optional")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       {stored && (
-        <SwitchRow label={translate("vehicles.form.archive")} hint={translate("vehicles.form.archiveHint")} value={isArchived} onChange={(value) => updateValues({ isArchived: value })} />
+        <SwitchRow
+          label={translate("vehicles.form.archive")}
+          hint={translate("vehicles.form.archiveHint")}
+          value={isArchived}
+          onChange={(value) => updateValues({ isArchived: value })}
+        />
       )}
     </FormScreen>
   );

@@ -28,5 +28,7 @@ export function defineReadingIndex(
   tableName: string,
   table: Record<"vehicleId" | "date" | "odometerKm", SQLiteColumn>,
 ) {
-  return index(`${tableName}_reading`).on(table.vehicleId, table.date, table.odometerKm).where(HAS_USABLE_READING);
+  return index(`${tableName}_reading`)
+    .on(table.vehicleId, table.date, table.odometerKm)
+    .where(HAS_USABLE_READING);
 }

@@ -44,12 +44,26 @@ export const fuelEntries = sqliteTable(
   (table) => [
     defineReadingIndex("fuel_entries", table),
     // The trailing columns of these three let SQLite sum without reading the table.
-    index("fuel_entries_chain").on(table.vehicleId, table.tank, table.date, table.odometerKm, table.intervalKm, table.intervalAmount),
-    index("fuel_entries_vehicle_date").on(table.vehicleId, table.date, table.odometerKm, table.totalMilli),
+    index("fuel_entries_chain").on(
+      table.vehicleId,
+      table.tank,
+      table.date,
+      table.odometerKm,
+      table.intervalKm,
+      table.intervalAmount,
+    ),
+    index("fuel_entries_vehicle_date").on(
+      table.vehicleId,
+      table.date,
+      table.odometerKm,
+      table.totalMilli,
+    ),
     index("fuel_entries_date").on(table.date, table.totalMilli),
     index("fuel_entries_odometer").on(table.vehicleId, table.tank, table.odometerKm),
     index("fuel_entries_station_name").on(table.stationName, table.fuelType, table.date),
-    index("fuel_entries_receipt").on(table.receiptPath).where(sql`receipt_path is not null`),
+    index("fuel_entries_receipt")
+      .on(table.receiptPath)
+      .where(sql`receipt_path is not null`),
   ],
 );
 

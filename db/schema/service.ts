@@ -19,14 +19,18 @@ export const serviceRecords = sqliteTable(
     defineReadingIndex("service_records", table),
     index("service_records_vehicle_date").on(table.vehicleId, table.date),
     index("service_records_date").on(table.date),
-    index("service_records_invoice").on(table.invoicePath).where(sql`invoice_path is not null`),
+    index("service_records_invoice")
+      .on(table.invoicePath)
+      .where(sql`invoice_path is not null`),
   ],
 );
 
 export type ServiceRecord = typeof serviceRecords.$inferSelect;
 
 function defineServiceId() {
-  return text("service_id").notNull().references(() => serviceRecords.id, { onDelete: "cascade" });
+  return text("service_id")
+    .notNull()
+    .references(() => serviceRecords.id, { onDelete: "cascade" });
 }
 
 /** The kinds of work done in a visit; every visit has at least one. */
@@ -68,7 +72,9 @@ export const expenses = sqliteTable(
     defineReadingIndex("expenses", table),
     index("expenses_vehicle_date").on(table.vehicleId, table.date, table.costMilli),
     index("expenses_date").on(table.date, table.costMilli),
-    index("expenses_photo").on(table.photoPath).where(sql`photo_path is not null`),
+    index("expenses_photo")
+      .on(table.photoPath)
+      .where(sql`photo_path is not null`),
   ],
 );
 

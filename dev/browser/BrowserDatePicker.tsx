@@ -1,17 +1,24 @@
-import { useRef } from "react";
-
 import { Button, Sheet } from "@/components/ui/primitives";
 import { fontFamilies, radii, spacing } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useTheme } from "@/hooks/useTheme";
 import { toInstant, toLocalDate, toLocalDateTime } from "@/lib/dates/localDate";
 import type { DatePickerProps } from "@/services/datePicker";
+import { useRef } from "react";
 
-export function BrowserDatePicker({ title, mode, value, maximumValue, onConfirm, onCancel }: DatePickerProps) {
+export function BrowserDatePicker({
+  title,
+  mode,
+  value,
+  maximumValue,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
   const { translate } = useLocalization();
   const { scheme, colors } = useTheme();
   const inputRef = useRef<HTMLInputElement>(null);
-  const formatValue = (date: Date) => (mode === "date" ? toLocalDate(date) : toLocalDateTime(date).slice(0, 16));
+  const formatValue = (date: Date) =>
+    mode === "date" ? toLocalDate(date) : toLocalDateTime(date).slice(0, 16);
 
   function confirmValue() {
     if (inputRef.current?.reportValidity()) onConfirm(toInstant(inputRef.current.value));

@@ -1,17 +1,21 @@
+import { App } from "@/app/App";
+import type { NativeViews } from "@/services/nativeViews";
+import type { Services } from "@/services/services";
 import { randomUUID } from "expo-crypto";
 import { clear, createStore, del, get, set } from "idb-keyval";
 import type { ComponentType } from "react";
 
-import { App } from "@/app/App";
-import type { NativeViews } from "@/services/nativeViews";
-import type { Services } from "@/services/services";
-
-import { seedScenario } from "../sample/seedScenario";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { openBrowserDatabase } from "./database";
-import { createBrowserFilePicker, createBrowserFileStore, createBrowserPhotoPicker, createBrowserSharing } from "./files";
+import {
+  createBrowserFilePicker,
+  createBrowserFileStore,
+  createBrowserPhotoPicker,
+  createBrowserSharing,
+} from "./files";
 import { getBrowserLocale } from "./locale";
 import { getScenario, getUrlParameter } from "./scenario";
+import { seedScenario } from "../sample/seedScenario";
 
 const nativeViews: NativeViews = {
   DatePicker: BrowserDatePicker,

@@ -1,10 +1,9 @@
-import { sql } from "drizzle-orm";
-import { get, set, type UseStore } from "idb-keyval";
-
 import { createDatabase } from "@/db/database";
 import { migrateDatabase } from "@/db/migrate";
 import migrations from "@/db/migrations/migrations";
 import { openSqlJsConnection } from "@/test/fakes/sqlJsConnection";
+import { sql } from "drizzle-orm";
+import { get, set, type UseStore } from "idb-keyval";
 
 const STORAGE_KEY = "database";
 const SAVE_DELAY_MS = 50;

@@ -1,11 +1,10 @@
-import { randomUUID } from "expo-crypto";
-import { get, set, type UseStore } from "idb-keyval";
-
 import type { FilePicker, PickedFile } from "@/services/filePicker";
 import type { FileStore } from "@/services/fileStore";
 import type { PhotoPicker } from "@/services/photoPicker";
 import type { Sharing } from "@/services/sharing";
 import { createMemoryFileStore } from "@/test/fakes/memoryFileStore";
+import { randomUUID } from "expo-crypto";
+import { get, set, type UseStore } from "idb-keyval";
 
 import type { Scenario } from "./scenario";
 

@@ -17,6 +17,7 @@ export function getUrlParameter(name: string): string | null {
 export function getScenario(): Scenario {
   const name = getUrlParameter("scenario") ?? "sample";
   const scenario = SCENARIOS.find((candidate) => candidate === name);
-  if (!scenario) throw new Error(`Unknown scenario "${name}"; expected one of ${SCENARIOS.join(", ")}`);
+  if (!scenario)
+    throw new Error(`Unknown scenario "${name}"; expected one of ${SCENARIOS.join(", ")}`);
   return scenario;
 }

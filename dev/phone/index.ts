@@ -1,9 +1,8 @@
-import { registerRootComponent } from "expo";
-import { createElement } from "react";
-
 import { App } from "@/app/App";
 import { createDeviceServices, deviceViews } from "@/services/device";
 import type { Services } from "@/services/services";
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
 
 const services: Services = { ...createDeviceServices(), appVersion: "development" };
 

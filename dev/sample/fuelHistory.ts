@@ -14,7 +14,8 @@ import { createRandom } from "./random";
 const PARTIAL_FILL_UP_PERIOD = 9;
 
 export interface HistoryProfile {
-  vehicle: Pick<Vehicle, "id" | "name" | "type" | "make" | "fuelType" | "tankCapacity"> & Partial<Vehicle>;
+  vehicle: Pick<Vehicle, "id" | "name" | "type" | "make" | "fuelType" | "tankCapacity"> &
+    Partial<Vehicle>;
   seed: number;
   entryCount: number;
   daysPerEntry: number;
@@ -24,7 +25,10 @@ export interface HistoryProfile {
 }
 
 /** Inserts a vehicle with a plausible fuel history that ends yesterday. */
-export function insertVehicleWithHistory({ database, clock }: CommandContext, profile: HistoryProfile): void {
+export function insertVehicleWithHistory(
+  { database, clock }: CommandContext,
+  profile: HistoryProfile,
+): void {
   const getRandom = createRandom(profile.seed);
   const yesterday = addDays(toLocalDate(clock.getNow()), -1);
   const paymentMethods = listPaymentMethods(database);
@@ -48,14 +52,18 @@ export function insertVehicleWithHistory({ database, clock }: CommandContext, pr
     const winterFactor = 1 + 0.05 * Math.cos(((Number(day.slice(5, 7)) - 1) * Math.PI) / 6);
     const isFull = remainingCount % PARTIAL_FILL_UP_PERIOD !== 2;
     const followsPartial = remainingCount % PARTIAL_FILL_UP_PERIOD === 1;
-    const distanceKm = Math.round(profile.kmPerEntry * getRandom(0.85, 1.1) * (followsPartial ? 0.5 : 1));
+    const distanceKm = Math.round(
+      profile.kmPerEntry * getRandom(0.85, 1.1) * (followsPartial ? 0.5 : 1),
+    );
     odometerKm += distanceKm;
     usedAmount += (distanceKm / profile.kmPerAmount) * winterFactor * getRandom(0.94, 1.06);
     const amount = Number((isFull ? usedAmount : usedAmount / 2).toFixed(2));
     usedAmount -= amount;
 
     const station = profile.stations[Math.floor(getRandom() ** 2 * profile.stations.length)];
-    const unitPrice = Number(((station?.unitPrice ?? 0) * (1 + 0.04 * Math.sin(remainingCount / 6))).toFixed(3));
+    const unitPrice = Number(
+      ((station?.unitPrice ?? 0) * (1 + 0.04 * Math.sin(remainingCount / 6))).toFixed(3),
+    );
     return {
       id: `${vehicle.id}-fuel-${index}`,
       vehicleId: vehicle.id,

@@ -2,7 +2,11 @@ import type { CommandContext } from "@/commands/context";
 
 import { type HistoryProfile, insertVehicleWithHistory } from "./fuelHistory";
 
-export const SAMPLE_VEHICLE_IDS = { car: "sample-car", motorcycle: "sample-motorcycle", ev: "sample-ev" };
+export const SAMPLE_VEHICLE_IDS = {
+  car: "sample-car",
+  motorcycle: "sample-motorcycle",
+  ev: "sample-ev",
+};
 
 const FUEL_STATIONS = [
   { name: "City Fuel", unitPrice: 1.79 },
@@ -17,16 +21,55 @@ const CHARGING_STATIONS = [
 
 const SAMPLE_PROFILES: HistoryProfile[] = [
   {
-    vehicle: { id: SAMPLE_VEHICLE_IDS.car, name: "Blue Hatch", type: "car", make: "Volkswagen", fuelType: "petrol", tankCapacity: 45, startOdometerKm: 10_000 },
-    seed: 1, entryCount: 73, daysPerEntry: 10, kmPerEntry: 480, kmPerAmount: 14.2, stations: FUEL_STATIONS,
+    vehicle: {
+      id: SAMPLE_VEHICLE_IDS.car,
+      name: "Blue Hatch",
+      type: "car",
+      make: "Volkswagen",
+      fuelType: "petrol",
+      tankCapacity: 45,
+      startOdometerKm: 10_000,
+    },
+    seed: 1,
+    entryCount: 73,
+    daysPerEntry: 10,
+    kmPerEntry: 480,
+    kmPerAmount: 14.2,
+    stations: FUEL_STATIONS,
   },
   {
-    vehicle: { id: SAMPLE_VEHICLE_IDS.motorcycle, name: "Duke 390", type: "motorcycle", make: "KTM", fuelType: "octane", tankCapacity: 13.4, startOdometerKm: 120 },
-    seed: 2, entryCount: 34, daysPerEntry: 22, kmPerEntry: 260, kmPerAmount: 28.4, stations: FUEL_STATIONS,
+    vehicle: {
+      id: SAMPLE_VEHICLE_IDS.motorcycle,
+      name: "Duke 390",
+      type: "motorcycle",
+      make: "KTM",
+      fuelType: "octane",
+      tankCapacity: 13.4,
+      startOdometerKm: 120,
+    },
+    seed: 2,
+    entryCount: 34,
+    daysPerEntry: 22,
+    kmPerEntry: 260,
+    kmPerAmount: 28.4,
+    stations: FUEL_STATIONS,
   },
   {
-    vehicle: { id: SAMPLE_VEHICLE_IDS.ev, name: "Model 3", type: "ev", make: "Tesla", fuelType: "electric", tankCapacity: 60, startOdometerKm: 4200 },
-    seed: 3, entryCount: 122, daysPerEntry: 6, kmPerEntry: 250, kmPerAmount: 6.7, stations: CHARGING_STATIONS,
+    vehicle: {
+      id: SAMPLE_VEHICLE_IDS.ev,
+      name: "Model 3",
+      type: "ev",
+      make: "Tesla",
+      fuelType: "electric",
+      tankCapacity: 60,
+      startOdometerKm: 4200,
+    },
+    seed: 3,
+    entryCount: 122,
+    daysPerEntry: 6,
+    kmPerEntry: 250,
+    kmPerAmount: 6.7,
+    stations: CHARGING_STATIONS,
   },
 ];
 
@@ -37,7 +80,11 @@ export function insertSampleGarage(context: CommandContext): void {
 const FLEET_MAKES = ["Ford", "Mercedes-Benz", "Renault", "Iveco", "Tata", "Toyota", "Isuzu"];
 
 /** Inserts vans with the ids `fleet-0`, `fleet-1` and so on. Every tenth is electric. */
-export function insertFleet(context: CommandContext, vehicleCount: number, entriesPerVehicle: number): void {
+export function insertFleet(
+  context: CommandContext,
+  vehicleCount: number,
+  entriesPerVehicle: number,
+): void {
   for (let index = 0; index < vehicleCount; index++) {
     const isElectric = index % 10 === 9;
     insertVehicleWithHistory(context, {

@@ -6,15 +6,24 @@ import { getDefaultSettings } from "@/lib/settings/settings";
 import { createI18n } from "@/locales";
 import type { Services } from "@/services/services";
 
-import type { Scenario } from "../browser/scenario";
 import { insertFleet, insertSampleGarage } from "./garages";
+import type { Scenario } from "../browser/scenario";
 
 /** Fills a new `database` with the records of `scenario`. */
-export async function seedScenario(services: Services, database: Database, scenario: Scenario): Promise<void> {
+export async function seedScenario(
+  services: Services,
+  database: Database,
+  scenario: Scenario,
+): Promise<void> {
   if (scenario === "empty" || scenario === "broken") return;
 
   const settings = { ...getDefaultSettings(services.locale), hasCompletedFirstRun: true };
-  const context = { ...services, ...createLocalization(services.locale, settings, createI18n().t), database, settings };
+  const context = {
+    ...services,
+    ...createLocalization(services.locale, settings, createI18n().t),
+    database,
+    settings,
+  };
   await saveSettings(services, settings);
   addDefaultPaymentMethods(context);
 

@@ -34,7 +34,10 @@ test("fuel form", async ({ app, page }) => {
   await app.pressControl("Northgate");
 
   await app.pressControl("Add a photo");
-  await app.chooseFile("Take a photo", await drawPaperPhoto(page, ["NORTHGATE", "30.00 L", "TOTAL 53.70"]));
+  await app.chooseFile(
+    "Take a photo",
+    await drawPaperPhoto(page, ["NORTHGATE", "30.00 L", "TOTAL 53.70"]),
+  );
   await app.findControl("View photo 1").scrollIntoViewIfNeeded();
   await app.captureState("fuel-form-photo");
   await app.pressControl("View photo 1");
@@ -51,7 +54,10 @@ test("editing a charge with the camera denied", async ({ app }) => {
   await app.openApp("scenario=denied");
   await app.pressControl(/^Model 3/);
   await app.captureState("vehicle-detail-ev");
-  await app.findControl(/kWh · €/).first().click();
+  await app
+    .findControl(/kWh · €/)
+    .first()
+    .click();
   await app.captureState("fuel-form-ev");
   await app.pressControl(/^Vehicle:/);
   await app.captureState("fuel-form-vehicles");

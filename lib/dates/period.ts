@@ -24,7 +24,11 @@ export function getRecentMonths(today: LocalDate, monthCount: number): Period {
 /** Every month that `period` overlaps, oldest first. */
 export function listMonths(period: Period): LocalMonth[] {
   const months: LocalMonth[] = [];
-  for (let date = `${getMonthPart(period.start)}-01`; date < period.end; date = addMonths(date, 1)) {
+  for (
+    let date = `${getMonthPart(period.start)}-01`;
+    date < period.end;
+    date = addMonths(date, 1)
+  ) {
     months.push(getMonthPart(date));
   }
   return months;

@@ -7,7 +7,11 @@ export function createDateFormatter(languageTag: string) {
   function createFormat(options: Intl.DateTimeFormatOptions) {
     let format: Intl.DateTimeFormat | undefined;
     return (value: DateValue) => {
-      format ??= new Intl.DateTimeFormat(languageTag, { ...options, calendar: "gregory", timeZone: "UTC" });
+      format ??= new Intl.DateTimeFormat(languageTag, {
+        ...options,
+        calendar: "gregory",
+        timeZone: "UTC",
+      });
       return format.format(new Date(value.includes("T") ? `${value}Z` : value));
     };
   }

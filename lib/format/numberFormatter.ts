@@ -17,7 +17,11 @@ export function createNumberFormatter(languageTag: string, currency: string) {
   // Constructing an Intl.NumberFormat costs far more than using one.
   const formats = new Map<string, Intl.NumberFormat>();
 
-  function getFormat(style: "decimal" | "currency" | "percent", minDecimals: number, maxDecimals: number) {
+  function getFormat(
+    style: "decimal" | "currency" | "percent",
+    minDecimals: number,
+    maxDecimals: number,
+  ) {
     const key = `${style}:${minDecimals}:${maxDecimals}`;
     const format =
       formats.get(key) ??
@@ -40,7 +44,8 @@ export function createNumberFormatter(languageTag: string, currency: string) {
       getFormat("decimal", minDecimals, maxDecimals).format(value),
     formatPercent: (ratio: number) => getFormat("percent", 0, 0).format(ratio),
     formatMoney: (valueMilli: number) => currencyFormat.format(fromMilli(valueMilli)),
-    formatWholeMoney: (valueMilli: number) => getFormat("currency", 0, 0).format(fromMilli(valueMilli)),
+    formatWholeMoney: (valueMilli: number) =>
+      getFormat("currency", 0, 0).format(fromMilli(valueMilli)),
     /** Formats a price or rate, given in currency units. */
     formatRate: (value: number, minDecimals: number, maxDecimals = minDecimals) =>
       getFormat("currency", minDecimals, maxDecimals).format(value),

@@ -1,5 +1,10 @@
 import type { UnitSettings } from "@/lib/settings/unitSettings";
-import { convertEfficiency, type Efficiency, type EfficiencyUnit, getEfficiencyUnit } from "@/lib/units/efficiency";
+import {
+  convertEfficiency,
+  type Efficiency,
+  type EfficiencyUnit,
+  getEfficiencyUnit,
+} from "@/lib/units/efficiency";
 import { fromMilli } from "@/lib/units/money";
 import { type AmountUnit, getAmountFactor, KM_PER_UNIT } from "@/lib/units/units";
 import type { Translate } from "@/locales";
@@ -58,7 +63,9 @@ export function createUnitFormatter(
     /** Prices below 10 have three decimals, as on a pump. */
     formatUnitPrice(unitPrice: number, amountUnit: AmountUnit) {
       const value = unitPrice * getAmountFactor(amountUnit, settings.volumeUnit);
-      return value < 10 ? formatRate(value, 3) : formatRate(value, currencyDecimals, Math.max(currencyDecimals, 1));
+      return value < 10
+        ? formatRate(value, 3)
+        : formatRate(value, currencyDecimals, Math.max(currencyDecimals, 1));
     },
 
     formatCostPerDistance(costMilli: number, distanceKm: number) {

@@ -47,7 +47,9 @@ export function createCostCalculator(
       case "unitPrice":
         return totalMilli !== null && amount ? fromMilli(totalMilli) / amount : null;
       case "totalMilli":
-        return amount !== null && unitPrice !== null ? toMilli(amount * unitPrice, formatter.currencyDecimals) : null;
+        return amount !== null && unitPrice !== null
+          ? toMilli(amount * unitPrice, formatter.currencyDecimals)
+          : null;
     }
   }
 
@@ -61,7 +63,11 @@ export function createCostCalculator(
   return {
     /** The texts after the user types `text` into `field`. */
     editField(texts: CostTexts, field: CostField, text: string): CostTexts {
-      return recalculateTexts({ ...texts, [field]: text, costFieldOrder: promoteField(texts.costFieldOrder, field) });
+      return recalculateTexts({
+        ...texts,
+        [field]: text,
+        costFieldOrder: promoteField(texts.costFieldOrder, field),
+      });
     },
 
     /** The texts with another suggested price, which does not count as an edit. */
@@ -71,7 +77,9 @@ export function createCostCalculator(
 
     /** The codec of `field`. The calculated field parses to its unrounded value, unless nothing was edited. */
     getCodec(texts: CostTexts, field: CostField): NumberCodec {
-      const isUnedited = texts.costFieldOrder.every((name) => texts[name] === fieldCodecs[name].formatText(stored?.[name]));
+      const isUnedited = texts.costFieldOrder.every(
+        (name) => texts[name] === fieldCodecs[name].formatText(stored?.[name]),
+      );
       return field === texts.costFieldOrder[2] && !isUnedited
         ? preserveStoredValue(fieldCodecs[field], calculateValue(texts))
         : fieldCodecs[field];

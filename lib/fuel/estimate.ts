@@ -17,6 +17,8 @@ export function estimateConsumption(entries: readonly EstimateEntry[]): Interval
   if (!first || !last || last.index - first.index + 1 < MIN_ESTIMATE_ENTRY_COUNT) return null;
 
   const distanceKm = last.odometerKm - first.odometerKm;
-  const amount = entries.slice(first.index + 1, last.index + 1).reduce((sum, entry) => sum + entry.amount, 0);
+  const amount = entries
+    .slice(first.index + 1, last.index + 1)
+    .reduce((sum, entry) => sum + entry.amount, 0);
   return distanceKm > 0 ? { distanceKm, amount } : null;
 }

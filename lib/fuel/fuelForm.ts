@@ -3,7 +3,13 @@ import { z } from "zod";
 import type { LocalDateTime } from "@/lib/dates/localDate";
 import type { Localization } from "@/lib/format/localization";
 import { type Codecs, preserveStoredValue } from "@/lib/input/codecs";
-import { createFieldSchemas, MAX_AMOUNT, MAX_DISTANCE_KM, MAX_MONEY_MILLI, MAX_NOTE_LENGTH } from "@/lib/input/fieldSchemas";
+import {
+  createFieldSchemas,
+  MAX_AMOUNT,
+  MAX_DISTANCE_KM,
+  MAX_MONEY_MILLI,
+  MAX_NOTE_LENGTH,
+} from "@/lib/input/fieldSchemas";
 import { type PhotoInput, toPhotoInput } from "@/lib/photos/photoInput";
 import type { AmountUnit } from "@/lib/units/units";
 
@@ -47,7 +53,10 @@ interface FuelFormContext {
   stored: StoredFuelEntry | null;
 }
 
-export function createFuelFormSchema(localization: Localization, { costTexts, amountUnit, stored }: FuelFormContext) {
+export function createFuelFormSchema(
+  localization: Localization,
+  { costTexts, amountUnit, stored }: FuelFormContext,
+) {
   const { translate, codecs } = localization;
   const fields = createFieldSchemas(translate);
   const calculator = createCostCalculator(localization, amountUnit, stored);
@@ -110,7 +119,11 @@ export function getNewFuelFormValues(
   };
 }
 
-export function getStoredFuelFormValues(codecs: Codecs, amountUnit: AmountUnit, stored: StoredFuelEntry): FuelFormValues {
+export function getStoredFuelFormValues(
+  codecs: Codecs,
+  amountUnit: AmountUnit,
+  stored: StoredFuelEntry,
+): FuelFormValues {
   return {
     ...stored,
     odometerKm: codecs.distance.formatText(stored.odometerKm),

@@ -1,6 +1,14 @@
 import type { AmountUnit, CngUnit } from "@/lib/units/units";
 
-export const FUEL_TYPES = ["petrol", "octane", "diesel", "cng", "lpg", "hybrid", "electric"] as const;
+export const FUEL_TYPES = [
+  "petrol",
+  "octane",
+  "diesel",
+  "cng",
+  "lpg",
+  "hybrid",
+  "electric",
+] as const;
 /** What a vehicle runs on. */
 export type FuelType = (typeof FUEL_TYPES)[number];
 

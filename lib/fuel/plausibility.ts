@@ -24,5 +24,9 @@ export function convertMinorUnitPrice(
   const unitPrice = cost.unitPrice / MINOR_UNITS_PER_UNIT;
   return calculatedField === "amount"
     ? { unitPrice, amount: cost.amount * MINOR_UNITS_PER_UNIT, totalMilli: cost.totalMilli }
-    : { unitPrice, amount: cost.amount, totalMilli: toMilli(cost.amount * unitPrice, currencyDecimals) };
+    : {
+        unitPrice,
+        amount: cost.amount,
+        totalMilli: toMilli(cost.amount * unitPrice, currencyDecimals),
+      };
 }

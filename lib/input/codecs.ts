@@ -97,5 +97,8 @@ export function preserveStoredValue(
 ): NumberCodec {
   if (storedValue === null || storedValue === undefined) return codec;
   const storedText = codec.formatText(storedValue);
-  return { ...codec, parseText: (text) => (text === storedText ? storedValue : codec.parseText(text)) };
+  return {
+    ...codec,
+    parseText: (text) => (text === storedText ? storedValue : codec.parseText(text)),
+  };
 }

@@ -31,7 +31,12 @@ export function createFieldSchemas(translate: Translate) {
         translate("common.validation.notNumber"),
       )
       .transform((text) => codec.parseText(text))
-      .pipe((isPositive ? inRange.positive(translate("common.validation.notPositive")) : inRange).nullable());
+      .pipe(
+        (isPositive
+          ? inRange.positive(translate("common.validation.notPositive"))
+          : inRange
+        ).nullable(),
+      );
   }
 
   return {

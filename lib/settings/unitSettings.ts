@@ -17,7 +17,9 @@ export interface UnitSettings {
   currency: string;
 }
 
-const KM_PER_LITRE_REGIONS = "BD BR CL DK ID IL IN IT JP KE KR LK MX MY NP PH PK SG TH TW".split(" ");
+const KM_PER_LITRE_REGIONS = "BD BR CL DK ID IL IN IT JP KE KR LK MX MY NP PH PK SG TH TW".split(
+  " ",
+);
 
 export function getDefaultUnitSettings({ regionCode, currencyCode }: DeviceLocale): UnitSettings {
   const currency = currencyCode ?? "USD";

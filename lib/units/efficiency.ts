@@ -45,8 +45,15 @@ export function getEfficiencyUnit(
 
 type Consumption = Pick<Efficiency, "distanceKm" | "amount">;
 
-export function convertEfficiency({ distanceKm, amount }: Consumption, unit: EfficiencyUnit): number {
+export function convertEfficiency(
+  { distanceKm, amount }: Consumption,
+  unit: EfficiencyUnit,
+): number {
   return CONVERTERS[unit](distanceKm / amount);
+}
+
+export function isLowerBetter(unit: EfficiencyUnit): boolean {
+  return unit === "lPer100Km" || unit === "kWhPer100Km";
 }
 
 /** The relative change from `baseline` as read in `unit`. Positive is better in every unit. */
@@ -56,6 +63,5 @@ export function computeImprovement(
   unit: EfficiencyUnit,
 ): number {
   const change = convertEfficiency(current, unit) / convertEfficiency(baseline, unit) - 1;
-  const isLowerBetter = unit === "lPer100Km" || unit === "kWhPer100Km";
-  return isLowerBetter ? -change : change;
+  return isLowerBetter(unit) ? -change : change;
 }

@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 import type { Localization } from "@/lib/format/localization";
-import { DISPENSED_FUELS, FUEL_TYPES, type FuelSystem, type FuelType, getAmountUnit, SECOND_FUEL_OPTIONS } from "@/lib/fuel/fuelTypes";
+import {
+  DISPENSED_FUELS,
+  FUEL_TYPES,
+  type FuelSystem,
+  type FuelType,
+  getAmountUnit,
+  SECOND_FUEL_OPTIONS,
+} from "@/lib/fuel/fuelTypes";
 import { type Codecs, preserveStoredValue } from "@/lib/input/codecs";
 import { createFieldSchemas, MAX_AMOUNT, MAX_DISTANCE_KM } from "@/lib/input/fieldSchemas";
 import { CNG_UNITS } from "@/lib/units/units";
@@ -37,10 +44,13 @@ export function createVehicleFormSchema(
 ) {
   const fields = createFieldSchemas(translate);
   const createCapacity = (fuelType: FuelType | null, storedCapacity: number | null | undefined) =>
-    fields.createOptionalNumber(preserveStoredValue(getCapacityCodec(codecs, fuelType), storedCapacity), {
-      max: MAX_AMOUNT,
-      isPositive: true,
-    });
+    fields.createOptionalNumber(
+      preserveStoredValue(getCapacityCodec(codecs, fuelType), storedCapacity),
+      {
+        max: MAX_AMOUNT,
+        isPositive: true,
+      },
+    );
   const maxStartKm = firstReadingKm ?? MAX_DISTANCE_KM;
 
   return z.object({
@@ -53,18 +63,25 @@ export function createVehicleFormSchema(
     secondTankCapacity: createCapacity(fuels.secondFuelType, stored?.secondTankCapacity),
     cngUnit: z.enum(CNG_UNITS),
     startOdometerKm: fields
-      .createOptionalNumber(preserveStoredValue(codecs.distance, stored?.startOdometerKm), { max: MAX_DISTANCE_KM })
+      .createOptionalNumber(preserveStoredValue(codecs.distance, stored?.startOdometerKm), {
+        max: MAX_DISTANCE_KM,
+      })
       .transform((odometerKm) => odometerKm ?? 0)
       .refine(
         (odometerKm) => odometerKm <= maxStartKm,
-        translate("vehicles.form.startAboveFirstReading", { odometer: formatter.formatDistance(maxStartKm, 0, 1) }),
+        translate("vehicles.form.startAboveFirstReading", {
+          odometer: formatter.formatDistance(maxStartKm, 0, 1),
+        }),
       ),
     plate: fields.createOptionalText(),
     isArchived: z.boolean(),
   });
 }
 
-export function getVehicleFormValues(codecs: Codecs, stored: VehicleInput | null): VehicleFormValues {
+export function getVehicleFormValues(
+  codecs: Codecs,
+  stored: VehicleInput | null,
+): VehicleFormValues {
   return {
     name: stored?.name ?? "",
     type: stored?.type ?? "car",
@@ -72,7 +89,9 @@ export function getVehicleFormValues(codecs: Codecs, stored: VehicleInput | null
     fuelType: stored?.fuelType ?? "petrol",
     tankCapacity: getCapacityCodec(codecs, stored?.fuelType).formatText(stored?.tankCapacity),
     secondFuelType: stored?.secondFuelType ?? null,
-    secondTankCapacity: getCapacityCodec(codecs, stored?.secondFuelType).formatText(stored?.secondTankCapacity),
+    secondTankCapacity: getCapacityCodec(codecs, stored?.secondFuelType).formatText(
+      stored?.secondTankCapacity,
+    ),
     cngUnit: stored?.cngUnit ?? "kg",
     startOdometerKm: codecs.distance.formatText(stored?.startOdometerKm),
     plate: stored?.plate ?? "",
@@ -81,7 +100,10 @@ export function getVehicleFormValues(codecs: Codecs, stored: VehicleInput | null
 }
 
 /** The form changes for a choice of fuels. A second fuel that does not suit `fuelType` is dropped. */
-export function selectFuels(fuelType: FuelType, secondFuelType: FuelSystem["secondFuelType"]): Partial<VehicleFormValues> {
+export function selectFuels(
+  fuelType: FuelType,
+  secondFuelType: FuelSystem["secondFuelType"],
+): Partial<VehicleFormValues> {
   return secondFuelType && SECOND_FUEL_OPTIONS[fuelType].includes(secondFuelType)
     ? { fuelType, secondFuelType }
     : { fuelType, secondFuelType: null, secondTankCapacity: "" };

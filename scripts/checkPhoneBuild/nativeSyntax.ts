@@ -11,7 +11,9 @@ import { findFiles } from "./runTool";
 function findErrorLines(node: SgNode): number[] {
   const { start, end } = node.range();
   const isMissingToken = node.isLeaf() && start.index === end.index;
-  return node.kind() === "ERROR" || isMissingToken ? [start.line + 1] : node.children().flatMap(findErrorLines);
+  return node.kind() === "ERROR" || isMissingToken
+    ? [start.line + 1]
+    : node.children().flatMap(findErrorLines);
 }
 
 export function checkNativeSyntax(): void {
@@ -19,7 +21,9 @@ export function checkNativeSyntax(): void {
   for (const [language, suffix] of Object.entries({ kotlin: ".kt", swift: ".swift" })) {
     const filePaths = findFiles("modules", suffix);
     const errors = filePaths.flatMap((filePath) =>
-      findErrorLines(parse(language, readFileSync(filePath, "utf8")).root()).map((line) => `${filePath}:${line}`),
+      findErrorLines(parse(language, readFileSync(filePath, "utf8")).root()).map(
+        (line) => `${filePath}:${line}`,
+      ),
     );
     assert.deepEqual(errors, [], `Syntax errors at ${errors.join(", ")}`);
     console.log(`${language}: ${filePaths.length} files parse`);

@@ -1,7 +1,10 @@
 import type { FileStore } from "@/services/fileStore";
 
 /** A FileStore over `files`, a map from URI to content. */
-export function createMemoryFileStore(files = new Map<string, Uint8Array>(), onChange?: () => Promise<void>): FileStore {
+export function createMemoryFileStore(
+  files = new Map<string, Uint8Array>(),
+  onChange?: () => Promise<void>,
+): FileStore {
   const fileStore: FileStore = {
     getDocumentUri: (path) => `memory://documents/${path}`,
     getCacheUri: (path) => `memory://cache/${path}`,
@@ -29,7 +32,9 @@ export function createMemoryFileStore(files = new Map<string, Uint8Array>(), onC
 
     async listFiles(directoryUri) {
       const prefix = `${directoryUri}/`;
-      return [...files.keys()].filter((uri) => uri.startsWith(prefix)).map((uri) => uri.slice(prefix.length));
+      return [...files.keys()]
+        .filter((uri) => uri.startsWith(prefix))
+        .map((uri) => uri.slice(prefix.length));
     },
   };
   return fileStore;

@@ -7,7 +7,8 @@ const WRITE_PATTERN = /^\s*(insert|update|delete|create|drop|alter)/i;
 // In a browser, dev/copyWasm.ts puts the WebAssembly file at the server's root.
 const SQL_JS_OPTIONS = {
   useOldExtensionFunctions: false,
-  locateFile: (fileName: string, directory: string) => (typeof document === "undefined" ? directory : "/") + fileName,
+  locateFile: (fileName: string, directory: string) =>
+    (typeof document === "undefined" ? directory : "/") + fileName,
 };
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
@@ -25,12 +26,19 @@ interface ConnectionOptions {
 }
 
 /** Real SQLite, compiled to WebAssembly, behind expo-sqlite's synchronous statement API. */
-export async function openSqlJsConnection({ bytes, onWrite }: ConnectionOptions = {}): Promise<SqlJsConnection> {
+export async function openSqlJsConnection({
+  bytes,
+  onWrite,
+}: ConnectionOptions = {}): Promise<SqlJsConnection> {
   sqlJsPromise ??= initSqlJs(SQL_JS_OPTIONS);
   const sqlite = new (await sqlJsPromise).Database(bytes);
   const statements = new Map<string, Statement>();
 
-  function readRows<Row>(source: string, params: SqliteValue[], readRow: (statement: Statement) => Row) {
+  function readRows<Row>(
+    source: string,
+    params: SqliteValue[],
+    readRow: (statement: Statement) => Row,
+  ) {
     const statement = statements.get(source) ?? sqlite.prepare(source);
     statements.set(source, statement);
     const rows: Row[] = [];

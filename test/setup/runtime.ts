@@ -6,7 +6,10 @@ fc.configureGlobal({ seed: 20270108, numRuns: 50 });
 
 /** Node has these APIs, and Hermes does not. */
 const MISSING_IN_HERMES = [
-  [Intl, "PluralRules RelativeTimeFormat ListFormat DisplayNames Segmenter Locale supportedValuesOf"],
+  [
+    Intl,
+    "PluralRules RelativeTimeFormat ListFormat DisplayNames Segmenter Locale supportedValuesOf",
+  ],
   [Intl.NumberFormat.prototype, "formatToParts formatRange"],
   [Intl.DateTimeFormat.prototype, "formatRange"],
   [Array.prototype, "toSorted"],

@@ -10,7 +10,10 @@ import { exceedsCapacity } from "@/lib/fuel/plausibility";
 export function CostFields({ state: { form, tank, editCostField } }: { state: FuelFormState }) {
   const { translate, formatter, codecs } = useLocalization();
   const { control } = form;
-  const [amountText, [, , calculatedField]] = useWatch({ control, name: ["amount", "costFieldOrder"] });
+  const [amountText, [, , calculatedField]] = useWatch({
+    control,
+    name: ["amount", "costFieldOrder"],
+  });
   const amount = codecs.getAmountCodec(tank.amountUnit).parseText(amountText);
   const amountUnitLabel = formatter.getAmountUnitLabel(tank.amountUnit);
 
@@ -42,7 +45,10 @@ export function CostFields({ state: { form, tank, editCostField } }: { state: Fu
         <Notice
           tone="warning"
           icon="alert-outline"
-          message={translate("fuel.form.overCapacity", { context: tank.tank, capacity: formatter.formatAmount(tank.capacity, tank.amountUnit) })}
+          message={translate("fuel.form.overCapacity", {
+            context: tank.tank,
+            capacity: formatter.formatAmount(tank.capacity, tank.amountUnit),
+          })}
         />
       )}
     </>

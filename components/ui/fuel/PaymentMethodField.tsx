@@ -18,8 +18,18 @@ export function PaymentMethodField({ value, onChange }: PaymentMethodFieldProps)
   const label = translate("fuel.form.paidWith");
   return (
     <Section title={label}>
-      <ChipSelect label={label} options={methods.map(({ id, name }) => ({ value: id, label: name }))} value={value} onChange={(id) => onChange(id === value ? null : id)}>
-        <Chip icon="plus" label={translate("common.new")} aria-label={translate("settings.paymentMethods.add")} onPress={() => setIsAdding(true)} />
+      <ChipSelect
+        label={label}
+        options={methods.map(({ id, name }) => ({ value: id, label: name }))}
+        value={value}
+        onChange={(id) => onChange(id === value ? null : id)}
+      >
+        <Chip
+          icon="plus"
+          label={translate("common.new")}
+          aria-label={translate("settings.paymentMethods.add")}
+          onPress={() => setIsAdding(true)}
+        />
       </ChipSelect>
       {isAdding && <AddPaymentMethodSheet onAdded={onChange} onClose={() => setIsAdding(false)} />}
     </Section>

@@ -7,7 +7,11 @@ import type { FuelFormState } from "@/hooks/useFuelForm";
 import { useLocalization } from "@/hooks/useLocalization";
 
 /** Picks a recent station or takes a new name. */
-export function StationField({ state: { form, vehicle, tank, selectStation } }: { state: FuelFormState }) {
+export function StationField({
+  state: { form, vehicle, tank, selectStation },
+}: {
+  state: FuelFormState;
+}) {
   const { translate } = useLocalization();
   const stationName = useWatch({ control: form.control, name: "stationName" });
   const { data: stations = [] } = useRecentStations({ vehicleId: vehicle.id, tank: tank.tank });
@@ -21,14 +25,27 @@ export function StationField({ state: { form, vehicle, tank, selectStation } }: 
 
   return (
     <>
-      <ListRow icon="map-marker-outline" title={stationName ?? translate("fuel.form.chooseStation")} subtitle={label} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="map-marker-outline"
+        title={stationName ?? translate("fuel.form.chooseStation")}
+        subtitle={label}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet<string | null>
           label={label}
           searchLabel={translate("fuel.form.stationSearch")}
           options={[
-            ...stations.map((station) => ({ value: station.stationName, label: station.stationName, icon: "history" as const })),
-            { value: null, label: translate("fuel.form.noStation"), icon: "map-marker-off-outline" },
+            ...stations.map((station) => ({
+              value: station.stationName,
+              label: station.stationName,
+              icon: "history" as const,
+            })),
+            {
+              value: null,
+              label: translate("fuel.form.noStation"),
+              icon: "map-marker-off-outline",
+            },
           ]}
           value={stationName}
           createValue={(text) => text}

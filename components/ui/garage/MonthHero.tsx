@@ -19,13 +19,28 @@ function TrendBars({ trend }: { trend: MonthlyCosts[] }) {
   const styles = useStyles();
   const { translate, formatter } = useLocalization();
   const maxMilli = Math.max(1, ...trend.map(({ costs }) => sumAllCosts(costs)));
-  const months = trend.map(({ month, costs }) => `${formatter.formatMonth(month)} ${formatter.formatWholeMoney(sumAllCosts(costs))}`).join(", ");
+  const months = trend
+    .map(
+      ({ month, costs }) =>
+        `${formatter.formatMonth(month)} ${formatter.formatWholeMoney(sumAllCosts(costs))}`,
+    )
+    .join(", ");
   return (
-    <Row accessible role="img" aria-label={translate("garage.month.trend", { months })} align="flex-end" style={styles.bars}>
+    <Row
+      accessible
+      role="img"
+      aria-label={translate("garage.month.trend", { months })}
+      align="flex-end"
+      style={styles.bars}
+    >
       {trend.map(({ month, costs }, index) => (
         <View
           key={month}
-          style={[styles.bar, index === trend.length - 1 && styles.currentBar, { height: (MAX_BAR_HEIGHT * sumAllCosts(costs)) / maxMilli }]}
+          style={[
+            styles.bar,
+            index === trend.length - 1 && styles.currentBar,
+            { height: (MAX_BAR_HEIGHT * sumAllCosts(costs)) / maxMilli },
+          ]}
         />
       ))}
     </Row>
@@ -43,8 +58,12 @@ export function MonthHero({ summary }: { summary: MonthSummary }) {
     <HeroCard>
       <Row wraps gap="sm" align="flex-end" justify="space-between">
         <Column accessible>
-          <Text variant="overline" color="onHeroVariant">{translate("garage.month.title", { month: formatter.formatMonth(today) })}</Text>
-          <Text variant={total.length > MAX_DISPLAY_LENGTH ? "title" : "display"} color="onHero">{total}</Text>
+          <Text variant="overline" color="onHeroVariant">
+            {translate("garage.month.title", { month: formatter.formatMonth(today) })}
+          </Text>
+          <Text variant={total.length > MAX_DISPLAY_LENGTH ? "title" : "display"} color="onHero">
+            {total}
+          </Text>
         </Column>
         <TrendBars trend={trend} />
       </Row>
@@ -52,13 +71,24 @@ export function MonthHero({ summary }: { summary: MonthSummary }) {
       <StatRow
         isOnHero
         stats={[
-          { label: translate("garage.month.driven"), value: distanceKm > 0 ? formatter.formatDistance(distanceKm) : NO_VALUE },
-          { label: translate("units.perUnit", { unit }), value: formatter.formatCostPerDistance(sumRunningCosts(costs), distanceKm) },
+          {
+            label: translate("garage.month.driven"),
+            value: distanceKm > 0 ? formatter.formatDistance(distanceKm) : NO_VALUE,
+          },
+          {
+            label: translate("units.perUnit", { unit }),
+            value: formatter.formatCostPerDistance(sumRunningCosts(costs), distanceKm),
+          },
           { label: translate("garage.month.fillUps"), value: formatter.formatNumber(fillUpCount) },
         ]}
       />
       {costs.other > 0 && (
-        <Text variant="caption" color="onHeroVariant">{translate("garage.month.includes", { unit, expenses: formatter.formatMoney(costs.other) })}</Text>
+        <Text variant="caption" color="onHeroVariant">
+          {translate("garage.month.includes", {
+            unit,
+            expenses: formatter.formatMoney(costs.other),
+          })}
+        </Text>
       )}
     </HeroCard>
   );
@@ -66,6 +96,11 @@ export function MonthHero({ summary }: { summary: MonthSummary }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   bars: { height: MAX_BAR_HEIGHT, gap: 6 },
-  bar: { width: BAR_WIDTH, minHeight: 4, borderRadius: radii.full, backgroundColor: colors.heroMuted },
+  bar: {
+    width: BAR_WIDTH,
+    minHeight: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.heroMuted,
+  },
   currentBar: { backgroundColor: colors.highlight },
 }));

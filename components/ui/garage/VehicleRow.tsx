@@ -18,7 +18,9 @@ export function VehicleRow({ vehicle, onPress, children }: VehicleRowProps) {
   const { translate, formatter } = useLocalization();
   const { lastEfficiency, fuelType, secondFuelType } = vehicle;
   const [{ amountUnit }] = listTanks(vehicle);
-  const fuels = (secondFuelType ? [fuelType, secondFuelType] : [fuelType]).map((fuel) => translate(`fuel.types.${fuel}`));
+  const fuels = (secondFuelType ? [fuelType, secondFuelType] : [fuelType]).map((fuel) =>
+    translate(`fuel.types.${fuel}`),
+  );
   return (
     <ListRow
       leading={<VehicleTile vehicle={vehicle} />}

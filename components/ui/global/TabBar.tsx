@@ -1,4 +1,7 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
 import { useContext } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
@@ -19,9 +22,17 @@ export interface TabAppearance {
   activity?: string;
 }
 
-function Tab({ label, icon, activity, isActive, onPress }: TabAppearance & { isActive: boolean; onPress: () => void }) {
+function Tab({
+  label,
+  icon,
+  activity,
+  isActive,
+  onPress,
+}: TabAppearance & { isActive: boolean; onPress: () => void }) {
   const styles = useStyles();
-  const widthStyle = useAnimatedStyle(() => ({ flexGrow: withSpring(isActive ? ACTIVE_TAB_GROW : 1, SPRING) }));
+  const widthStyle = useAnimatedStyle(() => ({
+    flexGrow: withSpring(isActive ? ACTIVE_TAB_GROW : 1, SPRING),
+  }));
   return (
     <Animated.View style={[styles.slot, widthStyle]}>
       <Touchable
@@ -36,7 +47,11 @@ function Tab({ label, icon, activity, isActive, onPress }: TabAppearance & { isA
           <Icon name={icon} color={isActive ? "onBrand" : "tabBarIcon"} />
           {activity ? <View style={styles.dot} /> : null}
         </View>
-        {isActive && <Text variant="control" color="onBrand" numberOfLines={1} allowFontScaling={false}>{label}</Text>}
+        {isActive && (
+          <Text variant="control" color="onBrand" numberOfLines={1} allowFontScaling={false}>
+            {label}
+          </Text>
+        )}
       </Touchable>
     </Animated.View>
   );
@@ -54,13 +69,23 @@ export function TabBar({ state, navigation, insets, tabs }: TabBarProps) {
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) + spacing.xs }]}
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) + spacing.xs },
+      ]}
     >
       <View role="tablist" style={styles.pill}>
         {state.routes.map((route, index) => {
           const appearance = tabs[route.name];
           if (!appearance) throw new Error(`tabs has no entry for route ${route.name}`);
-          return <Tab key={route.key} {...appearance} isActive={index === state.index} onPress={() => navigation.navigate(route.name)} />;
+          return (
+            <Tab
+              key={route.key}
+              {...appearance}
+              isActive={index === state.index}
+              onPress={() => navigation.navigate(route.name)}
+            />
+          );
         })}
       </View>
     </View>
@@ -68,7 +93,15 @@ export function TabBar({ state, navigation, insets, tabs }: TabBarProps) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  container: { position: "absolute", left: 0, right: 0, bottom: 0, alignItems: "center", paddingHorizontal: spacing.md, pointerEvents: "box-none" },
+  container: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: "center",
+    paddingHorizontal: spacing.md,
+    pointerEvents: "box-none",
+  },
   pill: {
     width: "100%",
     maxWidth: 330,
@@ -79,7 +112,22 @@ const useStyles = defineStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   slot: { flexBasis: 0 },
-  tab: { height: touchTargets.default, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6, borderRadius: radii.full },
+  tab: {
+    height: touchTargets.default,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderRadius: radii.full,
+  },
   activeTab: { backgroundColor: colors.brand },
-  dot: { position: "absolute", top: -2, right: -4, width: 9, height: 9, borderRadius: radii.full, backgroundColor: colors.highlight },
+  dot: {
+    position: "absolute",
+    top: -2,
+    right: -4,
+    width: 9,
+    height: 9,
+    borderRadius: radii.full,
+    backgroundColor: colors.highlight,
+  },
 }));

@@ -6,7 +6,13 @@ import { themes } from "@/constants/theme";
 import { ThemeContext } from "@/hooks/useTheme";
 import type { Settings } from "@/lib/settings/settings";
 
-export function ThemeProvider({ appearance, children }: { appearance: Settings["appearance"]; children: ReactNode }) {
+export function ThemeProvider({
+  appearance,
+  children,
+}: {
+  appearance: Settings["appearance"];
+  children: ReactNode;
+}) {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
   return (

@@ -15,14 +15,27 @@ export function ToastHost() {
       theme={useTheme().scheme}
       offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
       visibleToasts={1}
-      icons={{ success: <Icon name="check-circle" color="brand" />, error: <Icon name="alert-circle" color="danger" /> }}
-      toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.description }}
+      icons={{
+        success: <Icon name="check-circle" color="brand" />,
+        error: <Icon name="alert-circle" color="danger" />,
+      }}
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+      }}
     />
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  toast: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.card, backgroundColor: colors.cardBackground, boxShadow: shadows.floating },
+  toast: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    backgroundColor: colors.cardBackground,
+    boxShadow: shadows.floating,
+  },
   title: { ...typography.label, fontWeight: "normal", color: colors.onSurface },
   description: { ...typography.body, color: colors.onSurfaceVariant },
 }));

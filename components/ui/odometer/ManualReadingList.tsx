@@ -18,7 +18,9 @@ export function ManualReadingList({ vehicleId }: { vehicleId: string }) {
   async function confirmDeletion({ id, odometerKm }: ManualReading) {
     const isConfirmed = await requestConfirmation({
       title: translate("odometer.form.deleteTitle"),
-      message: translate("odometer.form.deleteMessage", { odometer: formatter.formatDistance(odometerKm) }),
+      message: translate("odometer.form.deleteMessage", {
+        odometer: formatter.formatDistance(odometerKm),
+      }),
       confirmLabel: translate("common.delete"),
       isDestructive: true,
     });
@@ -38,7 +40,13 @@ export function ManualReadingList({ vehicleId }: { vehicleId: string }) {
             icon="counter"
             title={odometer}
             subtitle={formatter.formatDate(reading.date)}
-            trailing={<IconButton icon="trash-can-outline" label={translate("odometer.form.delete", { odometer })} onPress={() => runAction(() => confirmDeletion(reading))} />}
+            trailing={
+              <IconButton
+                icon="trash-can-outline"
+                label={translate("odometer.form.delete", { odometer })}
+                onPress={() => runAction(() => confirmDeletion(reading))}
+              />
+            }
           />
         );
       })}

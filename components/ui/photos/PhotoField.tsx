@@ -41,9 +41,16 @@ export function PhotoListField({ label, value: photos, onChange, maxCount }: Pho
             <View key={getPhotoUri(photo)}>
               <Touchable
                 aria-label={translate("photos.view", { number: index + 1 })}
-                onPress={() => navigation.navigate("PhotoViewer", { title: label, photos, initialIndex: index })}
+                onPress={() =>
+                  navigation.navigate("PhotoViewer", { title: label, photos, initialIndex: index })
+                }
               >
-                <Image alt="" source={fileStore.getImageSource(getPhotoUri(photo))} cachePolicy="memory" style={styles.thumbnail} />
+                <Image
+                  alt=""
+                  source={fileStore.getImageSource(getPhotoUri(photo))}
+                  cachePolicy="memory"
+                  style={styles.thumbnail}
+                />
               </Touchable>
               <Touchable
                 aria-label={translate("photos.remove", { number: index + 1 })}
@@ -58,7 +65,13 @@ export function PhotoListField({ label, value: photos, onChange, maxCount }: Pho
           ))}
         </Row>
       )}
-      {photos.length < maxCount && <ListRow icon="camera-plus-outline" title={translate("photos.add")} onPress={() => runAction(addPhoto)} />}
+      {photos.length < maxCount && (
+        <ListRow
+          icon="camera-plus-outline"
+          title={translate("photos.add")}
+          onPress={() => runAction(addPhoto)}
+        />
+      )}
     </Section>
   );
 }
@@ -70,11 +83,38 @@ interface PhotoFieldProps {
 }
 
 export function PhotoField({ label, value, onChange }: PhotoFieldProps) {
-  return <PhotoListField label={label} maxCount={1} value={value ? [value] : []} onChange={([photo]) => onChange(photo ?? null)} />;
+  return (
+    <PhotoListField
+      label={label}
+      maxCount={1}
+      value={value ? [value] : []}
+      onChange={([photo]) => onChange(photo ?? null)}
+    />
+  );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  thumbnail: { width: 112, height: 112, borderRadius: radii.card, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.controlBackground },
-  removeTarget: { position: "absolute", top: 0, right: 0, width: touchTargets.default, height: touchTargets.default, alignItems: "center", justifyContent: "center" },
-  removeIcon: { padding: 5, borderRadius: radii.full, backgroundColor: colors.cardBackground, boxShadow: shadows.control },
+  thumbnail: {
+    width: 112,
+    height: 112,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.controlBackground,
+  },
+  removeTarget: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: touchTargets.default,
+    height: touchTargets.default,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  removeIcon: {
+    padding: 5,
+    borderRadius: radii.full,
+    backgroundColor: colors.cardBackground,
+    boxShadow: shadows.control,
+  },
 }));

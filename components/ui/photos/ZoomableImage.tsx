@@ -2,7 +2,12 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { EmptyState } from "@/components/ui/primitives";
 import { useServices } from "@/hooks/useAppInstance";
@@ -32,18 +37,22 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
     Gesture.Pinch().onChange(({ scaleChange }) => {
       scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
     }),
-    Gesture.Pan().averageTouches(true).onChange(({ changeX, changeY }) => {
-      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
-    }),
-    Gesture.Tap().numberOfTaps(2).onEnd(({ x, y }) => {
-      const isZoomed = scale.get() > 1;
-      if (!isZoomed) {
-        offsetX.set((width / 2 - x) * (DOUBLE_TAP_SCALE - 1));
-        offsetY.set((height / 2 - y) * (DOUBLE_TAP_SCALE - 1));
-      }
-      scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
-    }),
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
+        offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+      }),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onEnd(({ x, y }) => {
+        const isZoomed = scale.get() > 1;
+        if (!isZoomed) {
+          offsetX.set((width / 2 - x) * (DOUBLE_TAP_SCALE - 1));
+          offsetY.set((height / 2 - y) * (DOUBLE_TAP_SCALE - 1));
+        }
+        scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
+      }),
   );
 
   const zoomStyle = useAnimatedStyle(() => ({
@@ -55,13 +64,32 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
   }));
 
   if (hasFailed) {
-    return <EmptyState icon="image-broken-variant" tone="danger" title={translate("photos.missing")} message={translate("photos.missingHint")} />;
+    return (
+      <EmptyState
+        icon="image-broken-variant"
+        tone="danger"
+        title={translate("photos.missing")}
+        message={translate("photos.missingHint")}
+      />
+    );
   }
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.viewport}>
+      <View
+        collapsable={false}
+        onLayout={(event) => setSize(event.nativeEvent.layout)}
+        style={styles.viewport}
+      >
         <Animated.View style={[styles.image, zoomStyle]}>
-          <Image alt={label} source={fileStore.getImageSource(uri)} contentFit="contain" allowDownscaling={false} cachePolicy="memory" onError={() => setHasFailed(true)} style={styles.image} />
+          <Image
+            alt={label}
+            source={fileStore.getImageSource(uri)}
+            contentFit="contain"
+            allowDownscaling={false}
+            cachePolicy="memory"
+            onError={() => setHasFailed(true)}
+            style={styles.image}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

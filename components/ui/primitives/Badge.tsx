@@ -20,7 +20,9 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="badge" color={foreground}>{label}</Text>
+      <Text variant="badge" color={foreground}>
+        {label}
+      </Text>
     </Row>
   );
 }

@@ -22,8 +22,12 @@ export function BrandHero({ caption }: { caption: string }) {
           </G>
           <Circle cx={70} cy={70} r={10} fill={colors.highlight} />
         </Svg>
-        <Text role="heading" variant="display" color="onHero">{translate("common.appName")}</Text>
-        <Text color="onHero" align="center">{caption}</Text>
+        <Text role="heading" variant="display" color="onHero">
+          {translate("common.appName")}
+        </Text>
+        <Text color="onHero" align="center">
+          {caption}
+        </Text>
       </Column>
     </HeroCard>
   );

@@ -27,7 +27,16 @@ interface ButtonProps extends Pick<TouchableProps, "onPress" | "disabled" | "sty
   isBusy?: boolean;
 }
 
-export function Button({ label, detail, icon, variant = "primary", size, isBusy = false, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  detail,
+  icon,
+  variant = "primary",
+  size,
+  isBusy = false,
+  style,
+  ...props
+}: ButtonProps) {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -37,14 +46,25 @@ export function Button({ label, detail, icon, variant = "primary", size, isBusy 
       aria-busy={isBusy}
       accessibilityHint={detail}
       haptic={variant === "primary" ? "light" : undefined}
-      style={[styles.button, size === "road" && styles.road, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        size === "road" && styles.road,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <Row gap="sm" justify="center">
         {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
         {icon && !isBusy && <Icon name={icon} color={foreground} />}
-        <Text variant="value" color={foreground} align="center">{label}</Text>
+        <Text variant="value" color={foreground} align="center">
+          {label}
+        </Text>
       </Row>
-      {detail ? <Text variant="caption" color={foreground} align="center">{detail}</Text> : null}
+      {detail ? (
+        <Text variant="caption" color={foreground} align="center">
+          {detail}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }

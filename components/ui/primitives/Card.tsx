@@ -6,7 +6,10 @@ import { defineStyles } from "@/hooks/useTheme";
 
 import { Touchable, type TouchableProps } from "./Touchable";
 
-export interface CardProps extends Pick<TouchableProps, "onPress" | "style" | "role" | "haptic" | "aria-label" | "aria-checked"> {
+export interface CardProps extends Pick<
+  TouchableProps,
+  "onPress" | "style" | "role" | "haptic" | "aria-label" | "aria-checked"
+> {
   variant?: "outlined" | "filled" | "selected";
   children?: ReactNode;
 }
@@ -16,14 +19,22 @@ export function Card({ variant = "outlined", style, children, ...controlProps }:
   const styles = useStyles();
   const cardStyle = [styles.card, styles[variant], style];
   return controlProps.onPress ? (
-    <Touchable {...controlProps} style={cardStyle}>{children}</Touchable>
+    <Touchable {...controlProps} style={cardStyle}>
+      {children}
+    </Touchable>
   ) : (
     <View style={cardStyle}>{children}</View>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  card: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md, borderWidth: 1, borderRadius: radii.card },
+  card: {
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
   outlined: { borderColor: colors.outline, backgroundColor: colors.cardBackground },
   filled: { borderColor: colors.controlBackground, backgroundColor: colors.controlBackground },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandContainer },

@@ -13,10 +13,17 @@ const VARIANTS = {
   default: { background: "cardBackground", foreground: "onSurface", border: "outline" },
   selectedFilter: { background: "onSurface", foreground: "screenBackground", border: "onSurface" },
   selectedValue: { ...tones.brand, border: "brand" },
-  highlighted: { background: "warningContainer", foreground: "onSurface", border: "warningOutline" },
+  highlighted: {
+    background: "warningContainer",
+    foreground: "onSurface",
+    border: "warningOutline",
+  },
 } as const;
 
-interface ChipProps extends Pick<TouchableProps, "onPress" | "role" | "aria-label" | "aria-checked"> {
+interface ChipProps extends Pick<
+  TouchableProps,
+  "onPress" | "role" | "aria-label" | "aria-checked"
+> {
   label: string;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
@@ -25,14 +32,25 @@ interface ChipProps extends Pick<TouchableProps, "onPress" | "role" | "aria-labe
   opensPicker?: boolean;
 }
 
-export function Chip({ label, variant = "default", icon, leading, opensPicker = false, ...props }: ChipProps) {
+export function Chip({
+  label,
+  variant = "default",
+  icon,
+  leading,
+  opensPicker = false,
+  ...props
+}: ChipProps) {
   const { colors } = useTheme();
   const { background, foreground, border } = VARIANTS[variant];
   return (
     <Touchable aria-label={label} {...props} haptic="selection" style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}>
+      <View
+        style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      >
         {icon ? <Icon name={icon} size={17} color={foreground} /> : leading}
-        <Text variant="control" color={foreground} numberOfLines={1}>{label}</Text>
+        <Text variant="control" color={foreground} numberOfLines={1}>
+          {label}
+        </Text>
         {opensPicker && <Icon name="chevron-down" size={17} color={foreground} />}
       </View>
     </Touchable>
@@ -47,7 +65,12 @@ interface ChipRowProps extends Pick<ViewProps, "role" | "aria-label" | "children
 export function ChipRow({ scrolls = false, ...props }: ChipRowProps) {
   if (!scrolls) return <View {...props} style={[styles.row, styles.wrappingRow]} />;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+    >
       <View {...props} style={[styles.row, styles.scrollingRow]} />
     </ScrollView>
   );
@@ -67,5 +90,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", columnGap: spacing.sm },
   wrappingRow: { flexWrap: "wrap", marginVertical: -spacing.xs },
   scrollingRow: { paddingHorizontal: spacing.lg },
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -10,7 +10,14 @@ interface ChipSelectProps<Value> extends SelectProps<Value> {
   children?: ReactNode;
 }
 
-export function ChipSelect<Value>({ label, options, value, onChange, kind = "value", children }: ChipSelectProps<Value>) {
+export function ChipSelect<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  kind = "value",
+  children,
+}: ChipSelectProps<Value>) {
   const selectedVariant = kind === "filter" ? "selectedFilter" : "selectedValue";
   return (
     <ChipRow role="radiogroup" aria-label={label} scrolls={kind === "filter"}>

@@ -4,7 +4,15 @@ import { Keyboard } from "react-native";
 import { useAppInstance } from "@/hooks/useAppInstance";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useToday } from "@/hooks/useToday";
-import { addDays, getDatePart, type LocalDate, type LocalDateTime, toInstant, toLocalDate, toLocalDateTime } from "@/lib/dates/localDate";
+import {
+  addDays,
+  getDatePart,
+  type LocalDate,
+  type LocalDateTime,
+  toInstant,
+  toLocalDate,
+  toLocalDateTime,
+} from "@/lib/dates/localDate";
 import { joinDetails } from "@/lib/text/joinDetails";
 
 import { Chip } from "./Chip";
@@ -21,14 +29,23 @@ interface DateControlProps {
   allowsFuture?: boolean;
 }
 
-function useDateControl({ label, mode = "date", value, onChange, allowsFuture = false }: DateControlProps) {
+function useDateControl({
+  label,
+  mode = "date",
+  value,
+  onChange,
+  allowsFuture = false,
+}: DateControlProps) {
   const { DatePicker } = useAppInstance().nativeViews;
   const { translate, formatter } = useLocalization();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
   function formatValue(date: string): string {
-    const dayNames = { [today]: translate("common.today"), [addDays(today, -1)]: translate("common.yesterday") };
+    const dayNames = {
+      [today]: translate("common.today"),
+      [addDays(today, -1)]: translate("common.yesterday"),
+    };
     const day = dayNames[getDatePart(date)] ?? formatter.formatShortDate(date, today);
     return mode === "date" ? day : `${day}, ${formatter.formatTime(date)}`;
   }
@@ -66,14 +83,23 @@ export function DateChip({ status, ...props }: DateChipProps) {
   const chipLabel = joinDetails(text ?? props.label, status);
   return (
     <>
-      <Chip opensPicker label={chipLabel} aria-label={`${props.label}: ${chipLabel}`} variant={status ? "highlighted" : "default"} onPress={openPicker} />
+      <Chip
+        opensPicker
+        label={chipLabel}
+        aria-label={`${props.label}: ${chipLabel}`}
+        variant={status ? "highlighted" : "default"}
+        onPress={openPicker}
+      />
       {picker}
     </>
   );
 }
 
 /** A date with a visible label. `placeholder` is shown while there is no value. */
-export function DateField({ placeholder = "", ...props }: DateControlProps & { placeholder?: string }) {
+export function DateField({
+  placeholder = "",
+  ...props
+}: DateControlProps & { placeholder?: string }) {
   const { text, openPicker, picker } = useDateControl(props);
   return (
     <>

@@ -11,12 +11,18 @@ interface DetailListProps {
 export function DetailList({ details }: DetailListProps) {
   return (
     <Card>
-      {details.filter(({ value }) => value).map(({ label, value }) => (
-        <Row key={label} accessible gap="lg" align="flex-start" justify="space-between">
-          <Text color="onSurfaceVariant" style={{ flexShrink: 0 }}>{label}</Text>
-          <Text variant="label" align="right">{value}</Text>
-        </Row>
-      ))}
+      {details
+        .filter(({ value }) => value)
+        .map(({ label, value }) => (
+          <Row key={label} accessible gap="lg" align="flex-start" justify="space-between">
+            <Text color="onSurfaceVariant" style={{ flexShrink: 0 }}>
+              {label}
+            </Text>
+            <Text variant="label" align="right">
+              {value}
+            </Text>
+          </Row>
+        ))}
     </Card>
   );
 }

@@ -21,7 +21,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tone = "brand", title, message, size = "section", children }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  tone = "brand",
+  title,
+  message,
+  size = "section",
+  children,
+}: EmptyStateProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
@@ -32,8 +39,12 @@ export function EmptyState({ icon, tone = "brand", title, message, size = "secti
         <Icon name={icon} size={isScreen ? 84 : 34} color={foreground} />
       </View>
       <Column gap={isScreen ? "sm" : "xs"} style={styles.text}>
-        <Text role="heading" variant={isScreen ? "title" : "heading"} align="center">{title}</Text>
-        <Text color="onSurfaceVariant" align="center">{message}</Text>
+        <Text role="heading" variant={isScreen ? "title" : "heading"} align="center">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
       </Column>
       {children ? <Column gap="sm">{children}</Column> : null}
     </Column>

@@ -12,7 +12,12 @@ interface ErrorStateProps {
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { translate } = useLocalization();
   return (
-    <EmptyState icon="alert-circle-outline" tone="danger" title={translate("common.errors.load")} message={describeError(error, translate)}>
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={translate("common.errors.load")}
+      message={describeError(error, translate)}
+    >
       <Button variant="secondary" label={translate("common.retry")} onPress={onRetry} />
     </EmptyState>
   );

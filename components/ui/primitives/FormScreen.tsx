@@ -41,7 +41,15 @@ interface FormScreenProps<Values extends FieldValues, Output> {
  * The frame of every form. It saves once however often the button is pressed, keeps the form and
  * shows the cause when saving fails, and asks before unsaved changes are discarded.
  */
-export function FormScreen<Values extends FieldValues, Output>({ title, form, submitLabel, submitDetail, onSubmit, deletion, children }: FormScreenProps<Values, Output>) {
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  submitDetail,
+  onSubmit,
+  deletion,
+  children,
+}: FormScreenProps<Values, Output>) {
   const navigation = useNavigation();
   const { translate } = useLocalization();
   const { logError } = useServices();
@@ -83,7 +91,13 @@ export function FormScreen<Values extends FieldValues, Output>({ title, form, su
     }
   }
 
-  async function deleteRecord({ confirmTitle, confirmMessage, successMessage, onDelete, onLeave }: Deletion) {
+  async function deleteRecord({
+    confirmTitle,
+    confirmMessage,
+    successMessage,
+    onDelete,
+    onLeave,
+  }: Deletion) {
     const isConfirmed = await requestConfirmation({
       title: confirmTitle,
       message: confirmMessage,
@@ -99,12 +113,31 @@ export function FormScreen<Values extends FieldValues, Output>({ title, form, su
     <Screen
       kind="modal"
       title={title}
-      actions={deletion && <IconButton icon="trash-can-outline" label={deletion.label} onPress={() => runAction(() => deleteRecord(deletion))} />}
+      actions={
+        deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            label={deletion.label}
+            onPress={() => runAction(() => deleteRecord(deletion))}
+          />
+        )
+      }
     >
       <ScrollContent>{children}</ScrollContent>
       <ScreenFooter>
-        {failureCause !== null && <Notice tone="danger" icon="alert-circle-outline" title={translate("common.errors.save")} message={failureCause} />}
-        <Button label={submitLabel} detail={submitDetail} onPress={() => runAction(form.handleSubmit(saveOutput))} />
+        {failureCause !== null && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title={translate("common.errors.save")}
+            message={failureCause}
+          />
+        )}
+        <Button
+          label={submitLabel}
+          detail={submitDetail}
+          onPress={() => runAction(form.handleSubmit(saveOutput))}
+        />
       </ScreenFooter>
     </Screen>
   );

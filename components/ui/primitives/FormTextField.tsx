@@ -1,4 +1,9 @@
-import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
 
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -8,10 +13,16 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFie
 }
 
 /** A TextField bound to a form field, with its validation error. */
-export function FormTextField<Values extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Values, Output>) {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} error={error?.message} {...props} />;
+  return (
+    <TextField ref={ref} value={value} onChangeText={onChange} error={error?.message} {...props} />
+  );
 }

@@ -20,7 +20,9 @@ export function IconCard({ icon, label, tone = "brand", style, ...cardProps }: I
   return (
     <Card aria-label={label} {...cardProps} style={[styles.card, style]}>
       <IconTile icon={icon} tone={tone} />
-      <Text variant="control" align="center">{label}</Text>
+      <Text variant="control" align="center">
+        {label}
+      </Text>
     </Card>
   );
 }
@@ -29,7 +31,13 @@ interface IconCardSelectProps<Value> extends SelectProps<Value, Required<Option<
   columnCount?: 3 | 4;
 }
 
-export function IconCardSelect<Value>({ label, options, value, onChange, columnCount = 3 }: IconCardSelectProps<Value>) {
+export function IconCardSelect<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount = 3,
+}: IconCardSelectProps<Value>) {
   return (
     <Row wraps gap="sm" align="stretch" role="radiogroup" aria-label={label}>
       {options.map((option) => {
@@ -54,7 +62,14 @@ export function IconCardSelect<Value>({ label, options, value, onChange, columnC
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 0, alignItems: "center", gap: spacing.xs, paddingHorizontal: 0, paddingVertical: 10 },
+  card: {
+    flexGrow: 1,
+    flexBasis: 0,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+  },
   third: { flexBasis: "30%" },
   quarter: { flexBasis: "22%" },
 });

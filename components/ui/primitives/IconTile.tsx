@@ -25,5 +25,11 @@ export function IconTile({ icon, tone = "neutral", children }: IconTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 44, height: 44, alignItems: "center", justifyContent: "center", borderRadius: radii.field },
+  tile: {
+    width: 44,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.field,
+  },
 });

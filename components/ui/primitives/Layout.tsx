@@ -10,9 +10,28 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, flex, style, ...props }: LayoutProps) {
-  return <View {...props} style={[{ gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex }, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        { gap: gap && spacing[gap], alignItems: align, justifyContent: justify, flex },
+        style,
+      ]}
+    />
+  );
 }
 
-export function Row({ align = "center", wraps = false, style, ...props }: LayoutProps & { wraps?: boolean }) {
-  return <Column {...props} align={align} style={[{ flexDirection: "row", flexWrap: wraps ? "wrap" : "nowrap" }, style]} />;
+export function Row({
+  align = "center",
+  wraps = false,
+  style,
+  ...props
+}: LayoutProps & { wraps?: boolean }) {
+  return (
+    <Column
+      {...props}
+      align={align}
+      style={[{ flexDirection: "row", flexWrap: wraps ? "wrap" : "nowrap" }, style]}
+    />
+  );
 }

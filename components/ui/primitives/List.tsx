@@ -22,13 +22,30 @@ export interface ListProps<Item> {
 }
 
 /** The virtualized body of a screen. Rows are recycled, so they must not hold state. */
-export function List<Item>({ items, getKey, renderItem, header, empty, onEndReached }: ListProps<Item>) {
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  empty,
+  onEndReached,
+}: ListProps<Item>) {
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => <Column gap="sm" style={styles.item}>{renderItem(item, index)}</Column>}
-      ListHeaderComponent={header ? <Column gap="md" style={styles.header}>{header}</Column> : null}
+      renderItem={({ item, index }) => (
+        <Column gap="sm" style={styles.item}>
+          {renderItem(item, index)}
+        </Column>
+      )}
+      ListHeaderComponent={
+        header ? (
+          <Column gap="md" style={styles.header}>
+            {header}
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

@@ -21,14 +21,29 @@ interface ListRowProps extends CardProps {
 }
 
 /** An icon tile, a title over one secondary line, and a value. `children` go below them. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, ...cardProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  ...cardProps
+}: ListRowProps) {
   return (
     <Card {...cardProps}>
       <Row gap="md">
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <Column flex={1}>
-          <Text variant="label" numberOfLines={2}>{title}</Text>
-          {subtitle ? <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>{subtitle}</Text> : null}
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         {trailing === undefined && cardProps.onPress ? <Icon name="chevron-right" /> : trailing}
       </Row>
@@ -50,9 +65,15 @@ export function RowValue({ value, unit, icon, color }: RowValueProps) {
     <Column align="flex-end">
       <Row>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="value" color={color}>{value}</Text>
+        <Text variant="value" color={color}>
+          {value}
+        </Text>
       </Row>
-      {unit ? <Text variant="caption" color="onSurfaceVariant">{unit}</Text> : null}
+      {unit ? (
+        <Text variant="caption" color="onSurfaceVariant">
+          {unit}
+        </Text>
+      ) : null}
     </Column>
   );
 }

@@ -14,7 +14,13 @@ interface MonthListProps<Item> extends Pick<ListProps<Item>, "renderItem" | "hea
 }
 
 /** A paged history, grouped by month, with its loading and error states. */
-export function MonthList<Item extends { id: string; date: string }>({ query, formatMonthTotal, renderItem, header, empty }: MonthListProps<Item>) {
+export function MonthList<Item extends { id: string; date: string }>({
+  query,
+  formatMonthTotal,
+  renderItem,
+  header,
+  empty,
+}: MonthListProps<Item>) {
   const { formatter } = useLocalization();
   const items = (!query.error && query.data) || [];
   return (
@@ -30,7 +36,12 @@ export function MonthList<Item extends { id: string; date: string }>({ query, fo
         const opensMonth = !items[index - 1]?.date.startsWith(getMonthPart(item.date));
         return (
           <>
-            {opensMonth && <SectionHeader title={formatter.formatMonthAndYear(item.date)} detail={formatMonthTotal(item)} />}
+            {opensMonth && (
+              <SectionHeader
+                title={formatter.formatMonthAndYear(item.date)}
+                detail={formatMonthTotal(item)}
+              />
+            )}
             {renderItem(item, index)}
           </>
         );

@@ -35,11 +35,30 @@ export function Notice({ icon, tone = "neutral", title, message, action, onDismi
     >
       <Icon name={icon} color={foreground} />
       <Column flex={1} align="flex-start">
-        {title ? <Text variant="label" color={foreground}>{title}</Text> : null}
-        <Text variant="caption" color={isNeutral ? "onSurfaceVariant" : foreground}>{message}</Text>
-        {action && <TextButton {...action} color={isNeutral ? undefined : foreground} style={styles.action} />}
+        {title ? (
+          <Text variant="label" color={foreground}>
+            {title}
+          </Text>
+        ) : null}
+        <Text variant="caption" color={isNeutral ? "onSurfaceVariant" : foreground}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            {...action}
+            color={isNeutral ? undefined : foreground}
+            style={styles.action}
+          />
+        )}
       </Column>
-      {onDismiss && <IconButton icon="close" label={translate("common.dismiss")} onPress={onDismiss} style={styles.dismiss} />}
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={translate("common.dismiss")}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
     </Row>
   );
 }

@@ -28,7 +28,15 @@ interface OptionSheetProps<Value> extends SelectProps<Value, SheetOption<Value>>
 }
 
 /** Picks one option. A long list is searchable. */
-export function OptionSheet<Value>({ label, options, value, onChange, onClose, searchLabel, createValue }: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+  searchLabel,
+  createValue,
+}: OptionSheetProps<Value>) {
   const { translate } = useLocalization();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState("");
@@ -57,18 +65,34 @@ export function OptionSheet<Value>({ label, options, value, onChange, onClose, s
   }
 
   if (!createValue && options.length <= MAX_UNSEARCHED_OPTION_COUNT) {
-    return <Sheet title={label} onClose={onClose}>{options.map(renderOption)}</Sheet>;
+    return (
+      <Sheet title={label} onClose={onClose}>
+        {options.map(renderOption)}
+      </Sheet>
+    );
   }
 
   const text = searchText.trim();
   const matches = options.filter((option) => matchesSearch(text, [option.label, option.detail]));
-  if (createValue && text !== "" && !matches.some((option) => normalizeText(option.label) === normalizeText(text))) {
-    matches.push({ value: createValue(text), label: translate("common.search.useText", { text }), icon: "plus" });
+  if (
+    createValue &&
+    text !== "" &&
+    !matches.some((option) => normalizeText(option.label) === normalizeText(text))
+  ) {
+    matches.push({
+      value: createValue(text),
+      label: translate("common.search.useText", { text }),
+      icon: "plus",
+    });
   }
 
   return (
     <Sheet isTall title={label} onClose={onClose}>
-      <SearchField label={searchLabel ?? translate("common.search.label")} value={searchText} onChange={setSearchText} />
+      <SearchField
+        label={searchLabel ?? translate("common.search.label")}
+        value={searchText}
+        onChange={setSearchText}
+      />
       <BottomSheetFlatList<SheetOption<Value>>
         data={matches}
         keyExtractor={(option) => String(option.value)}
@@ -76,7 +100,11 @@ export function OptionSheet<Value>({ label, options, value, onChange, onClose, s
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: spacing.sm, paddingBottom: insets.bottom + spacing.lg }}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={translate("common.search.noResults")} message={translate("common.search.noResultsHint")} />
+          <EmptyState
+            icon="magnify"
+            title={translate("common.search.noResults")}
+            message={translate("common.search.noResultsHint")}
+          />
         }
       />
     </Sheet>

@@ -17,7 +17,11 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
 }
 
 /** QueryView for `children` that render a whole screen: the other states get a header too. */
-export function QueryScreen<Data>({ query, children, ...screenProps }: QueryViewProps<Data> & Pick<ScreenProps, "title" | "kind">) {
+export function QueryScreen<Data>({
+  query,
+  children,
+  ...screenProps
+}: QueryViewProps<Data> & Pick<ScreenProps, "title" | "kind">) {
   if (query.data !== undefined && !query.error) return children(query.data);
   return (
     <Screen {...screenProps}>

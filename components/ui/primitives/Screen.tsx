@@ -42,10 +42,18 @@ export function Screen({ title, kind = "stack", actions, children }: ScreenProps
               onPress={() => navigation.goBack()}
             />
           )}
-          <Text role="heading" variant={isTab ? "title" : "heading"} align={isTab ? undefined : "center"} numberOfLines={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant={isTab ? "title" : "heading"}
+            align={isTab ? undefined : "center"}
+            numberOfLines={1}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <Row gap="sm" style={styles.actions}>{actions}</Row>
+          <Row gap="sm" style={styles.actions}>
+            {actions}
+          </Row>
         </Row>
       )}
       {children}
@@ -57,15 +65,25 @@ export function Screen({ title, kind = "stack", actions, children }: ScreenProps
 export function useContentPadding() {
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  return { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: (tabBarHeight ?? insets.bottom) + spacing.lg };
+  return {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: (tabBarHeight ?? insets.bottom) + spacing.lg,
+  };
 }
 
 /** The scrolling body of a screen that is not a list. */
 export function ScrollContent({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Column gap="md" style={[styles.content, useContentPadding()]}>{children}</Column>
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <Column gap="md" style={[styles.content, useContentPadding()]}>
+        {children}
+      </Column>
     </KeyboardAwareScrollView>
   );
 }
@@ -76,7 +94,9 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <Column gap="sm" style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{children}</Column>
+      <Column gap="sm" style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+        {children}
+      </Column>
     </KeyboardStickyView>
   );
 }
@@ -87,5 +107,9 @@ const useStyles = defineStyles(({ colors }) => ({
   title: { flex: 1 },
   actions: { minWidth: touchTargets.default },
   content: { flexGrow: 1 },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.screenBackground },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.screenBackground,
+  },
 }));

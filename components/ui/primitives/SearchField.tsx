@@ -30,12 +30,26 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         returnKeyType="search"
         style={styles.input}
       />
-      {value !== "" && <IconButton icon="close" label={translate("common.search.clear")} onPress={() => onChange("")} />}
+      {value !== "" && (
+        <IconButton
+          icon="close"
+          label={translate("common.search.clear")}
+          onPress={() => onChange("")}
+        />
+      )}
     </Row>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  field: { paddingLeft: spacing.md, borderRadius: radii.field, backgroundColor: colors.controlBackground },
-  input: { minHeight: touchTargets.default, fontSize: typography.label.fontSize, fontFamily: fontFamilies.semiBold },
+  field: {
+    paddingLeft: spacing.md,
+    borderRadius: radii.field,
+    backgroundColor: colors.controlBackground,
+  },
+  input: {
+    minHeight: touchTargets.default,
+    fontSize: typography.label.fontSize,
+    fontFamily: fontFamilies.semiBold,
+  },
 }));

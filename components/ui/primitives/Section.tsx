@@ -15,13 +15,22 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail }: SectionHeaderProps) {
   return (
     <Row gap="md" justify="space-between" style={styles.header}>
-      <Text role="heading" variant="overline" color="onSurfaceVariant">{title}</Text>
-      {detail ? <Text variant="caption" color="onSurfaceVariant">{detail}</Text> : null}
+      <Text role="heading" variant="overline" color="onSurfaceVariant">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="caption" color="onSurfaceVariant">
+          {detail}
+        </Text>
+      ) : null}
     </Row>
   );
 }
 
-export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }) {
+export function Section({
+  children,
+  ...headerProps
+}: SectionHeaderProps & { children: ReactNode }) {
   return (
     <Column gap="sm">
       <SectionHeader {...headerProps} />

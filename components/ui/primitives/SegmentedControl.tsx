@@ -24,7 +24,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sel
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="control" color={isSelected ? "onSurface" : "onSurfaceVariant"} align="center">{option.label}</Text>
+              <Text
+                variant="control"
+                color={isSelected ? "onSurface" : "onSurfaceVariant"}
+                align="center"
+              >
+                {option.label}
+              </Text>
             </View>
           </Touchable>
         );
@@ -40,7 +46,20 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.controlBackground,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: touchTargets.default, paddingVertical: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.xs, borderRadius: 11 },
-  selectedSegment: { backgroundColor: colors.selectedControlBackground, boxShadow: shadows.control },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: touchTargets.default,
+    paddingVertical: spacing.xs,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    borderRadius: 11,
+  },
+  selectedSegment: {
+    backgroundColor: colors.selectedControlBackground,
+    boxShadow: shadows.control,
+  },
 }));

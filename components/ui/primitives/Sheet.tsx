@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -24,7 +29,15 @@ interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { translate } = useLocalization();
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={translate("common.close")} accessibilityHint="" />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={translate("common.close")}
+      accessibilityHint=""
+    />
+  );
 }
 
 function Handle() {
@@ -60,8 +73,16 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
   }
 
   const content = (
-    <Column role="dialog" aria-modal aria-label={title} gap="md" style={[styles.content, isTall ? styles.tall : { paddingBottom: insets.bottom + spacing.lg }]}>
-      <Text role="heading" variant="heading" style={styles.title}>{title}</Text>
+    <Column
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      gap="md"
+      style={[styles.content, isTall ? styles.tall : { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
       <IsInSheetContext value>{children}</IsInSheetContext>
     </Column>
   );
@@ -82,14 +103,29 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      {isTall ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {isTall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero, backgroundColor: colors.cardBackground },
-  handle: { alignSelf: "center", width: 40, height: 4, margin: 10, borderRadius: radii.full, backgroundColor: colors.outline },
+  background: {
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.cardBackground,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    margin: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+  },
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   tall: { flex: 1 },
   title: { flexShrink: 0 },

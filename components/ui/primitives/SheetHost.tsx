@@ -31,9 +31,18 @@ export function SheetHost({ children }: { children: ReactNode }) {
             <Text color="onSurfaceVariant">{dialog.message}</Text>
             <Column gap="sm">
               {dialog.actions.map(({ value, label, variant }, index) => (
-                <Button key={value} label={label} variant={variant} onPress={() => answerDialog(index)} />
+                <Button
+                  key={value}
+                  label={label}
+                  variant={variant}
+                  onPress={() => answerDialog(index)}
+                />
               ))}
-              <Button variant="secondary" label={dialog.cancelLabel ?? translate("common.cancel")} onPress={() => answerDialog(null)} />
+              <Button
+                variant="secondary"
+                label={dialog.cancelLabel ?? translate("common.cancel")}
+                onPress={() => answerDialog(null)}
+              />
             </Column>
           </Sheet>
         )}

@@ -14,8 +14,12 @@ export function StatRow({ stats, isOnHero = false }: StatRowProps) {
     <Row wraps gap="sm" align="flex-start">
       {stats.map(({ label, value }) => (
         <View key={label} accessible style={styles.stat}>
-          <Text variant="value" color={isOnHero ? "onHero" : "onSurface"}>{value}</Text>
-          <Text variant="caption" color={isOnHero ? "onHeroVariant" : "onSurfaceVariant"}>{label}</Text>
+          <Text variant="value" color={isOnHero ? "onHero" : "onSurface"}>
+            {value}
+          </Text>
+          <Text variant="caption" color={isOnHero ? "onHeroVariant" : "onSurfaceVariant"}>
+            {label}
+          </Text>
         </View>
       ))}
     </Row>

@@ -21,7 +21,9 @@ interface SwitchRowProps {
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.fast }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.fast }) },
+    ],
   }));
   return (
     <Touchable
@@ -35,7 +37,11 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
     >
       <Column flex={1}>
         <Text variant="label">{label}</Text>
-        {hint ? <Text variant="caption" color="onSurfaceVariant">{hint}</Text> : null}
+        {hint ? (
+          <Text variant="caption" color="onSurfaceVariant">
+            {hint}
+          </Text>
+        ) : null}
       </Column>
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
@@ -45,8 +51,19 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  row: { minHeight: touchTargets.default, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  row: {
+    minHeight: touchTargets.default,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   track: { width: 48, padding: 3, borderRadius: radii.full, backgroundColor: colors.outline },
   checkedTrack: { backgroundColor: colors.brand },
-  thumb: { width: 22, height: 22, borderRadius: radii.full, backgroundColor: colors.onHero, boxShadow: shadows.control },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.full,
+    backgroundColor: colors.onHero,
+    boxShadow: shadows.control,
+  },
 }));

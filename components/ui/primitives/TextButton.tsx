@@ -13,11 +13,19 @@ interface TextButtonProps extends Pick<TouchableProps, "onPress" | "aria-label" 
   color?: ColorRole;
 }
 
-export function TextButton({ label, icon, color = "onBrandContainer", style, ...props }: TextButtonProps) {
+export function TextButton({
+  label,
+  icon,
+  color = "onBrandContainer",
+  style,
+  ...props
+}: TextButtonProps) {
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="control" color={color}>{label}</Text>
+      <Text variant="control" color={color}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

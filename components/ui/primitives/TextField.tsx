@@ -1,5 +1,10 @@
 import { type Ref, useImperativeHandle, useRef, useState } from "react";
-import { type TextInput as NativeTextInput, Pressable, type StyleProp, type ViewStyle } from "react-native";
+import {
+  type TextInput as NativeTextInput,
+  Pressable,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { fontFamilies, radii, spacing, typography } from "@/constants/theme";
 import { defineStyles } from "@/hooks/useTheme";
@@ -9,7 +14,10 @@ import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { TextInput, type TextInputProps } from "./TextInput";
 
-export interface TextFieldProps extends Omit<TextInputProps, "ref" | "style" | "onFocus" | "onBlur"> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  "ref" | "style" | "onFocus" | "onBlur"
+> {
   ref?: Ref<{ focus: () => void }>;
   label: string;
   /** Follows the label, such as "calculated". */
@@ -24,7 +32,18 @@ export interface TextFieldProps extends Omit<TextInputProps, "ref" | "style" | "
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ ref, label, status, unit, hint, error, kind = "text", variant = "outlined", style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  ref,
+  label,
+  status,
+  unit,
+  hint,
+  error,
+  kind = "text",
+  variant = "outlined",
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -38,9 +57,16 @@ export function TextField({ ref, label, status, unit, hint, error, kind = "text"
         accessible={false}
         tabIndex={-1}
         onPress={focusInput}
-        style={[styles.box, styles[variant], isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.box,
+          styles[variant],
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
       >
-        <Text aria-hidden variant="caption" color="onSurfaceVariant" numberOfLines={1}>{joinDetails(label, status)}</Text>
+        <Text aria-hidden variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          {joinDetails(label, status)}
+        </Text>
         <Row gap="xs" align="baseline">
           <TextInput
             ref={inputRef}
@@ -52,19 +78,48 @@ export function TextField({ ref, label, status, unit, hint, error, kind = "text"
             {...inputProps}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles[kind], !inputProps.value && styles.placeholder, inputProps.multiline && styles.multiline]}
+            style={[
+              styles[kind],
+              !inputProps.value && styles.placeholder,
+              inputProps.multiline && styles.multiline,
+            ]}
           />
-          {unit ? <Text aria-hidden variant="caption" color="onSurfaceVariant" style={styles.unit}>{unit}</Text> : null}
+          {unit ? (
+            <Text aria-hidden variant="caption" color="onSurfaceVariant" style={styles.unit}>
+              {unit}
+            </Text>
+          ) : null}
         </Row>
       </Pressable>
-      {error !== undefined && <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.message}>{error}</Text>}
-      {error === undefined && hint ? <Text variant="caption" color="onSurfaceVariant" style={styles.message}>{hint}</Text> : null}
+      {error !== undefined && (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="danger"
+          style={styles.message}
+        >
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint ? (
+        <Text variant="caption" color="onSurfaceVariant" style={styles.message}>
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  box: { minHeight: 60, justifyContent: "center", paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderWidth: 1, borderRadius: radii.field },
+  box: {
+    minHeight: 60,
+    justifyContent: "center",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.field,
+  },
   outlined: { borderColor: colors.outline, backgroundColor: colors.cardBackground },
   muted: { borderColor: colors.controlBackground, backgroundColor: colors.controlBackground },
   highlighted: { borderColor: colors.warningOutline, backgroundColor: colors.warningContainer },

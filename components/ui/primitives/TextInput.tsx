@@ -1,6 +1,9 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ComponentType, createContext, type Ref, useContext } from "react";
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from "react-native";
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from "react-native";
 
 import { defineStyles, useTheme } from "@/hooks/useTheme";
 
@@ -18,7 +21,9 @@ export function TextInput({ style, ...props }: TextInputProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const isInSheet = useContext(IsInSheetContext);
-  const Input = (isInSheet ? BottomSheetTextInput : NativeTextInput) as ComponentType<TextInputProps>;
+  const Input = (
+    isInSheet ? BottomSheetTextInput : NativeTextInput
+  ) as ComponentType<TextInputProps>;
   return (
     <Input
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -33,5 +38,12 @@ export function TextInput({ style, ...props }: TextInputProps) {
 
 const useStyles = defineStyles(({ colors }) => ({
   // The surrounding field draws the focus outline.
-  input: { flex: 1, minWidth: 0, padding: 0, color: colors.onSurface, outlineWidth: 0, outlineStyle: "solid" },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    color: colors.onSurface,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 }));

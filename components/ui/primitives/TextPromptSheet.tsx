@@ -29,7 +29,14 @@ export function TextPromptSheet({ title, onClose, ...formProps }: TextPromptShee
 }
 
 // The text lives inside the sheet's portal: state above it reaches the input a render late.
-function TextPromptForm({ fieldLabel, submitLabel, emptyMessage, initialText = "", onSubmit, onClose }: Omit<TextPromptSheetProps, "title">) {
+function TextPromptForm({
+  fieldLabel,
+  submitLabel,
+  emptyMessage,
+  initialText = "",
+  onSubmit,
+  onClose,
+}: Omit<TextPromptSheetProps, "title">) {
   const { runAction } = useAction();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { type Haptic, playHaptic } from "./feedback";
@@ -10,7 +16,14 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 }
 
 /** The base of every control: press feedback, haptics, and the button role by default. */
-export function Touchable({ style, haptic, onPress, disabled, role = "button", ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  haptic,
+  onPress,
+  disabled,
+  role = "button",
+  ...props
+}: TouchableProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable

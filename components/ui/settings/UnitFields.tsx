@@ -1,12 +1,25 @@
 import { useState } from "react";
 
-import { Icon, IconTile, ListRow, OptionSheet, Section, SegmentedControl, Text } from "@/components/ui/primitives";
+import {
+  Icon,
+  IconTile,
+  ListRow,
+  OptionSheet,
+  Section,
+  SegmentedControl,
+  Text,
+} from "@/components/ui/primitives";
 import { CURRENCIES } from "@/constants/currencies";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useSettings, useUpdateSettings } from "@/hooks/useSettings";
 import { selectVolumeUnit } from "@/lib/settings/unitSettings";
 import { EFFICIENCY_FORMATS, type EfficiencyFormat } from "@/lib/units/efficiency";
-import { DISTANCE_UNITS, type DistanceUnit, VOLUME_UNITS, type VolumeUnit } from "@/lib/units/units";
+import {
+  DISTANCE_UNITS,
+  type DistanceUnit,
+  VOLUME_UNITS,
+  type VolumeUnit,
+} from "@/lib/units/units";
 
 type Unit = DistanceUnit | VolumeUnit | EfficiencyFormat;
 
@@ -22,7 +35,10 @@ function UnitSelect<Value extends Unit>({ units, ...selectProps }: UnitSelectPro
   const getName = (unit: Unit) => translate(`units.name.${unit}`);
   return (
     <Section title={selectProps.label}>
-      <SegmentedControl {...selectProps} options={units.map((unit) => ({ value: unit, label: getName(unit) }))} />
+      <SegmentedControl
+        {...selectProps}
+        options={units.map((unit) => ({ value: unit, label: getName(unit) }))}
+      />
     </Section>
   );
 }
@@ -38,7 +54,9 @@ function CurrencyField() {
       <ListRow
         leading={
           <IconTile>
-            <Text variant="value" allowFontScaling={false} numberOfLines={1}>{formatter.currencySymbol}</Text>
+            <Text variant="value" allowFontScaling={false} numberOfLines={1}>
+              {formatter.currencySymbol}
+            </Text>
           </IconTile>
         }
         title={CURRENCIES.find(({ code }) => code === currency)?.name ?? currency}
@@ -66,9 +84,24 @@ export function UnitFields() {
   const updateSettings = useUpdateSettings();
   return (
     <>
-      <UnitSelect label={translate("settings.distance")} units={DISTANCE_UNITS} value={settings.distanceUnit} onChange={(distanceUnit) => updateSettings({ distanceUnit })} />
-      <UnitSelect label={translate("settings.volume")} units={VOLUME_UNITS} value={settings.volumeUnit} onChange={(volumeUnit) => updateSettings(selectVolumeUnit(volumeUnit))} />
-      <UnitSelect label={translate("settings.efficiency")} units={EFFICIENCY_FORMATS} value={settings.efficiencyFormat} onChange={(efficiencyFormat) => updateSettings({ efficiencyFormat })} />
+      <UnitSelect
+        label={translate("settings.distance")}
+        units={DISTANCE_UNITS}
+        value={settings.distanceUnit}
+        onChange={(distanceUnit) => updateSettings({ distanceUnit })}
+      />
+      <UnitSelect
+        label={translate("settings.volume")}
+        units={VOLUME_UNITS}
+        value={settings.volumeUnit}
+        onChange={(volumeUnit) => updateSettings(selectVolumeUnit(volumeUnit))}
+      />
+      <UnitSelect
+        label={translate("settings.efficiency")}
+        units={EFFICIENCY_FORMATS}
+        value={settings.efficiencyFormat}
+        onChange={(efficiencyFormat) => updateSettings({ efficiencyFormat })}
+      />
       <CurrencyField />
     </>
   );

@@ -1,18 +1,40 @@
 import { type UseFormReturn, useWatch } from "react-hook-form";
 
-import { ChipSelect, FormTextField, Row, Section, SegmentedControl } from "@/components/ui/primitives";
+import {
+  ChipSelect,
+  FormTextField,
+  Row,
+  Section,
+  SegmentedControl,
+} from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
-import { type DispensedFuel, FUEL_TYPES, type FuelType, getAmountUnit, SECOND_FUEL_OPTIONS } from "@/lib/fuel/fuelTypes";
+import {
+  type DispensedFuel,
+  FUEL_TYPES,
+  type FuelType,
+  getAmountUnit,
+  SECOND_FUEL_OPTIONS,
+} from "@/lib/fuel/fuelTypes";
 import { CNG_UNITS } from "@/lib/units/units";
 import { selectFuels, type VehicleFormValues, type VehicleInput } from "@/lib/vehicles/vehicleForm";
 
 /** The fuels of a vehicle and the capacity of each tank. */
-export function FuelSystemFields({ form }: { form: UseFormReturn<VehicleFormValues, unknown, VehicleInput> }) {
+export function FuelSystemFields({
+  form,
+}: {
+  form: UseFormReturn<VehicleFormValues, unknown, VehicleInput>;
+}) {
   const { translate, formatter } = useLocalization();
   const { control } = form;
-  const [fuelType, secondFuelType, cngUnit] = useWatch({ control, name: ["fuelType", "secondFuelType", "cngUnit"] });
+  const [fuelType, secondFuelType, cngUnit] = useWatch({
+    control,
+    name: ["fuelType", "secondFuelType", "cngUnit"],
+  });
 
-  const toOption = <Fuel extends FuelType>(fuel: Fuel) => ({ value: fuel, label: translate(`fuel.types.${fuel as FuelType}`) });
+  const toOption = <Fuel extends FuelType>(fuel: Fuel) => ({
+    value: fuel,
+    label: translate(`fuel.types.${fuel as FuelType}`),
+  });
 
   function changeFuels(mainFuel: FuelType, secondFuel: DispensedFuel | null) {
     form.setValues(selectFuels(mainFuel, secondFuel), { shouldDirty: true });
@@ -20,7 +42,9 @@ export function FuelSystemFields({ form }: { form: UseFormReturn<VehicleFormValu
 
   function renderCapacityField(name: "tankCapacity" | "secondTankCapacity", fuel: FuelType) {
     const tankLabel =
-      name === "tankCapacity" ? translate("vehicles.form.capacity") : translate("vehicles.form.fuelCapacity", { fuel: translate(`fuel.types.${fuel}`) });
+      name === "tankCapacity"
+        ? translate("vehicles.form.capacity")
+        : translate("vehicles.form.fuelCapacity", { fuel: translate(`fuel.types.${fuel}`) });
     return (
       <FormTextField
         control={control}
@@ -36,12 +60,20 @@ export function FuelSystemFields({ form }: { form: UseFormReturn<VehicleFormValu
   return (
     <>
       <Section title={translate("vehicles.form.fuelType")}>
-        <ChipSelect label={translate("vehicles.form.fuelType")} options={FUEL_TYPES.map(toOption)} value={fuelType} onChange={(fuel) => changeFuels(fuel, secondFuelType)} />
+        <ChipSelect
+          label={translate("vehicles.form.fuelType")}
+          options={FUEL_TYPES.map(toOption)}
+          value={fuelType}
+          onChange={(fuel) => changeFuels(fuel, secondFuelType)}
+        />
       </Section>
       <Section title={translate("vehicles.form.secondFuel")}>
         <ChipSelect
           label={translate("vehicles.form.secondFuel")}
-          options={[{ value: null, label: translate("vehicles.form.noSecondFuel") }, ...SECOND_FUEL_OPTIONS[fuelType].map(toOption)]}
+          options={[
+            { value: null, label: translate("vehicles.form.noSecondFuel") },
+            ...SECOND_FUEL_OPTIONS[fuelType].map(toOption),
+          ]}
           value={secondFuelType}
           onChange={(fuel) => changeFuels(fuelType, fuel)}
         />
@@ -50,7 +82,10 @@ export function FuelSystemFields({ form }: { form: UseFormReturn<VehicleFormValu
         <Section title={translate("vehicles.form.cngUnit")}>
           <SegmentedControl
             label={translate("vehicles.form.cngUnit")}
-            options={CNG_UNITS.map((unit) => ({ value: unit, label: translate(`units.name.${unit}`) }))}
+            options={CNG_UNITS.map((unit) => ({
+              value: unit,
+              label: translate(`units.name.${unit}`),
+            }))}
             value={cngUnit}
             onChange={(unit) => form.setValue("cngUnit", unit, { shouldDirty: true })}
           />

@@ -28,7 +28,12 @@ export function MakeLogo({ make, size, color = "onSurface" }: MakeLogoProps) {
       {logo ? (
         <SvgXml xml={logo} width={size} height={size} fill={colors[color]} />
       ) : (
-        <Text variant="value" color={color} allowFontScaling={false} style={{ fontSize: size * (0.9 - 0.14 * monogram.length), lineHeight: size }}>
+        <Text
+          variant="value"
+          color={color}
+          allowFontScaling={false}
+          style={{ fontSize: size * (0.9 - 0.14 * monogram.length), lineHeight: size }}
+        >
           {monogram}
         </Text>
       )}

@@ -12,22 +12,41 @@ function TankAverage({ tank, isOnlyTank }: { tank: TankSummary; isOnlyTank: bool
   const { average } = tank;
 
   function getCaption(): string {
-    if (!average) return translate(tank.tank === "electric" ? "vehicles.detail.noElectricAverage" : "vehicles.detail.noAverage");
+    if (!average)
+      return translate(
+        tank.tank === "electric"
+          ? "vehicles.detail.noElectricAverage"
+          : "vehicles.detail.noAverage",
+      );
     if (average.isEstimate) return translate("vehicles.detail.estimate");
     if (average.amountUnit !== "L") return translate(`fuel.types.${tank.defaultFuel}`);
-    return formatter.formatEfficiency(average, efficiencyFormat === "lPer100Km" ? "kmPerL" : "lPer100Km");
+    return formatter.formatEfficiency(
+      average,
+      efficiencyFormat === "lPer100Km" ? "kmPerL" : "lPer100Km",
+    );
   }
 
   return (
     <Column accessible flex={1}>
       <Text variant="overline" color="onHeroVariant">
-        {isOnlyTank ? translate("vehicles.detail.average") : translate("vehicles.detail.averageOfFuel", { fuel: translate(`fuel.types.${tank.defaultFuel}`) })}
+        {isOnlyTank
+          ? translate("vehicles.detail.average")
+          : translate("vehicles.detail.averageOfFuel", {
+              fuel: translate(`fuel.types.${tank.defaultFuel}`),
+            })}
       </Text>
       <Text variant={isOnlyTank ? "display" : "title"} color="onHero">
         {average ? formatter.formatEfficiencyValue(average) : NO_VALUE}
-        {average && <Text variant={isOnlyTank ? "value" : "control"} color="onHero">{` ${formatter.formatEfficiencyUnit(average)}`}</Text>}
+        {average && (
+          <Text
+            variant={isOnlyTank ? "value" : "control"}
+            color="onHero"
+          >{` ${formatter.formatEfficiencyUnit(average)}`}</Text>
+        )}
       </Text>
-      <Text variant="caption" color="onHeroVariant">{getCaption()}</Text>
+      <Text variant="caption" color="onHeroVariant">
+        {getCaption()}
+      </Text>
     </Column>
   );
 }
@@ -41,13 +60,20 @@ export function VehicleHero({ summary }: { summary: VehicleSummary }) {
 
   const stats = [
     { label: translate("odometer.label"), value: formatter.formatDistance(summary.odometerKm) },
-    { label: translate("units.perUnit", { unit }), value: formatter.formatCostPerDistance(summary.runningCostMilli, summary.distanceKm) },
+    {
+      label: translate("units.perUnit", { unit }),
+      value: formatter.formatCostPerDistance(summary.runningCostMilli, summary.distanceKm),
+    },
   ];
   // With two fuels each average spans the other's distance too, so neither gives a range.
   if (onlyTank?.average && onlyTank.capacity !== null) {
     stats.push({
-      label: translate(onlyTank.tank === "electric" ? "vehicles.detail.electricRange" : "vehicles.detail.range"),
-      value: formatter.formatDistance((onlyTank.capacity * onlyTank.average.distanceKm) / onlyTank.average.amount),
+      label: translate(
+        onlyTank.tank === "electric" ? "vehicles.detail.electricRange" : "vehicles.detail.range",
+      ),
+      value: formatter.formatDistance(
+        (onlyTank.capacity * onlyTank.average.distanceKm) / onlyTank.average.amount,
+      ),
     });
   }
 

@@ -23,7 +23,11 @@ interface VehicleLogoProps {
 
 /** The logo of the vehicle's make, or the icon of its type. */
 export function VehicleLogo({ vehicle, ...props }: VehicleLogoProps) {
-  return vehicle.make ? <MakeLogo make={vehicle.make} {...props} /> : <Icon name={VEHICLE_TYPE_ICONS[vehicle.type]} {...props} />;
+  return vehicle.make ? (
+    <MakeLogo make={vehicle.make} {...props} />
+  ) : (
+    <Icon name={VEHICLE_TYPE_ICONS[vehicle.type]} {...props} />
+  );
 }
 
 export function VehicleTile({ vehicle }: Pick<VehicleLogoProps, "vehicle">) {

@@ -21,23 +21,38 @@ interface VehicleChipProps {
 
 function useSelectableVehicles(vehicleId: string | null, includesArchived: boolean): Vehicle[] {
   const { data: vehicles = [] } = useVehicles();
-  return vehicles.filter(({ id, isArchived }) => includesArchived || !isArchived || id === vehicleId);
+  return vehicles.filter(
+    ({ id, isArchived }) => includesArchived || !isArchived || id === vehicleId,
+  );
 }
 
 /** A chip that names the selected vehicle and opens the list of vehicles. */
-export function VehicleChip({ vehicleId, onSelect, onSelectAll, includesArchived = false }: VehicleChipProps) {
+export function VehicleChip({
+  vehicleId,
+  onSelect,
+  onSelectAll,
+  includesArchived = false,
+}: VehicleChipProps) {
   const { translate } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
   const vehicles = useSelectableVehicles(vehicleId, includesArchived);
   const selected = vehicles.find(({ id }) => id === vehicleId);
   const label = translate("vehicles.label");
-  const allOption = { value: null, label: translate("vehicles.all"), icon: "garage-variant" } as const;
+  const allOption = {
+    value: null,
+    label: translate("vehicles.all"),
+    icon: "garage-variant",
+  } as const;
   const name = vehicleId === null ? allOption.label : (selected?.name ?? label);
 
   const options = vehicles.map((vehicle) => ({
     value: vehicle.id,
     label: vehicle.name,
-    detail: joinDetails(vehicle.make, vehicle.plate, vehicle.isArchived && translate("vehicles.archived")),
+    detail: joinDetails(
+      vehicle.make,
+      vehicle.plate,
+      vehicle.isArchived && translate("vehicles.archived"),
+    ),
     leading: <VehicleTile vehicle={vehicle} />,
   }));
 
@@ -49,7 +64,13 @@ export function VehicleChip({ vehicleId, onSelect, onSelectAll, includesArchived
 
   return (
     <>
-      <Chip opensPicker label={name} aria-label={`${label}: ${name}`} leading={selected && <VehicleLogo vehicle={selected} size={18} />} onPress={() => setIsOpen(true)} />
+      <Chip
+        opensPicker
+        label={name}
+        aria-label={`${label}: ${name}`}
+        leading={selected && <VehicleLogo vehicle={selected} size={18} />}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet<string | null>
           label={label}
@@ -68,14 +89,23 @@ interface VehicleFilterProps extends Pick<VehicleChipProps, "vehicleId" | "inclu
 }
 
 /** Filters a list by vehicle: chips for a few vehicles, a searchable sheet for many, nothing for one. */
-export function VehicleFilter({ vehicleId, onChange, includesArchived = false }: VehicleFilterProps) {
+export function VehicleFilter({
+  vehicleId,
+  onChange,
+  includesArchived = false,
+}: VehicleFilterProps) {
   const { translate } = useLocalization();
   const vehicles = useSelectableVehicles(vehicleId, includesArchived);
   if (vehicles.length < 2) return null;
   if (vehicles.length > MAX_FILTER_CHIP_COUNT) {
     return (
       <ChipRow>
-        <VehicleChip vehicleId={vehicleId} includesArchived={includesArchived} onSelect={({ id }) => onChange(id)} onSelectAll={() => onChange(null)} />
+        <VehicleChip
+          vehicleId={vehicleId}
+          includesArchived={includesArchived}
+          onSelect={({ id }) => onChange(id)}
+          onSelectAll={() => onChange(null)}
+        />
       </ChipRow>
     );
   }
@@ -83,7 +113,10 @@ export function VehicleFilter({ vehicleId, onChange, includesArchived = false }:
     <ChipSelect
       kind="filter"
       label={translate("vehicles.label")}
-      options={[{ value: null, label: translate("vehicles.all") }, ...vehicles.map(({ id, name }) => ({ value: id, label: name }))]}
+      options={[
+        { value: null, label: translate("vehicles.all") },
+        ...vehicles.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
       value={vehicleId}
       onChange={onChange}
     />
