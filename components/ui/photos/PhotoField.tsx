@@ -46,7 +46,7 @@ export function PhotoListField({ label, value: photos, onChange, maxCount }: Pho
                 }
               >
                 <Image
-                  alt=""
+                  accessibilityLabel={label}
                   source={fileStore.getImageSource(getPhotoUri(photo))}
                   cachePolicy="memory"
                   style={styles.thumbnail}

@@ -82,7 +82,8 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
       >
         <Animated.View style={[styles.image, zoomStyle]}>
           <Image
-            alt={label}
+            accessible
+            accessibilityLabel={label}
             source={fileStore.getImageSource(uri)}
             contentFit="contain"
             allowDownscaling={false}

@@ -91,6 +91,8 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top}
       enableDynamicSizing={!isTall}
