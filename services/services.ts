@@ -7,6 +7,7 @@ import type { FileStore } from "./fileStore";
 import type { KeyValueStore } from "./keyValueStore";
 import type { PhotoPicker } from "./photoPicker";
 import type { Sharing } from "./sharing";
+import type { Speech } from "./speech";
 
 /** Everything that the app needs from the phone, handed to it by its entry point. */
 export interface Services {
@@ -17,6 +18,7 @@ export interface Services {
   filePicker: FilePicker;
   photoPicker: PhotoPicker;
   sharing: Sharing;
+  speech: Speech;
   clock: Clock;
   locale: DeviceLocale;
   appVersion: string;

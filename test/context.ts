@@ -10,6 +10,7 @@ import { openMemoryDatabase } from "./database";
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
 import { createFakeSharing } from "./fakes/fakeSharing";
+import { createFakeSpeech } from "./fakes/fakeSpeech";
 import { createMemoryFileStore } from "./fakes/memoryFileStore";
 import { createMemoryKeyValueStore } from "./fakes/memoryKeyValueStore";
 
@@ -63,6 +64,7 @@ export async function createTestContext(options: TestOptions = {}) {
     filePicker: createFakeFilePicker(fileStore),
     photoPicker: createFakePhotoPicker(fileStore),
     sharing: createFakeSharing(),
+    speech: createFakeSpeech(),
     clock: createFakeClock("2027-01-08T09:41:00"),
     appVersion: "1.0.0",
     generateId: () => `id-${String(++idCount).padStart(6, "0")}`,

@@ -15,6 +15,7 @@ import {
 } from "./files";
 import { getBrowserLocale } from "./locale";
 import { getScenario, getUrlParameter } from "./scenario";
+import { browserSpeech } from "./speech";
 import { seedScenario } from "../sample/seedScenario";
 
 const nativeViews: NativeViews = {
@@ -43,6 +44,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     filePicker: createBrowserFilePicker(fileStore),
     photoPicker: createBrowserPhotoPicker(fileStore, scenario),
     sharing: createBrowserSharing(fileStore),
+    speech: browserSpeech,
     clock: { getNow: () => new Date() },
     locale: getBrowserLocale(),
     appVersion: "development",

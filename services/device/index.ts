@@ -5,6 +5,7 @@ import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
+import { deviceSpeech } from "./speech";
 import type { NativeViews } from "../nativeViews";
 import type { Services } from "../services";
 import { openDeviceDatabase } from "./database";
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     filePicker: deviceFilePicker,
     photoPicker: devicePhotoPicker,
     sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
+    speech: deviceSpeech,
     clock: { getNow: () => new Date() },
     locale: { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? "." },
     appVersion: Constants.expoConfig?.version ?? "",
