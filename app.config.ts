@@ -42,6 +42,8 @@ const config: ExpoConfig = {
         photosPermission: "Brim attaches the photos you choose to your records.",
       },
     ],
+    "./plugins/withoutRemoteNotifications",
+    ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR }],
     "./plugins/withoutAndroidBackup",
   ],
 };

@@ -7,7 +7,10 @@ import type { Services } from "@/services/services";
 export interface CommandContext
   extends
     Localization,
-    Pick<Services, "clock" | "fileStore" | "keyValueStore" | "locale" | "generateId" | "logError"> {
+    Pick<
+      Services,
+      "clock" | "fileStore" | "keyValueStore" | "locale" | "notifier" | "generateId" | "logError"
+    > {
   database: Database;
   settings: Settings;
 }

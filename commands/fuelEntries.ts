@@ -7,6 +7,7 @@ import { findTank } from "@/lib/fuel/fuelTypes";
 
 import type { CommandContext } from "./context";
 import { deletePhotos, writeWithPhotos } from "./photos";
+import { syncReminders } from "./reminderSync";
 
 /**
  * Creates a fill-up, or replaces the one with `input.id`, and returns its id.
@@ -40,6 +41,7 @@ export async function saveFuelEntry(
       insertFuelEntry(database, { ...entry, receiptPath });
     },
   );
+  await syncReminders(context);
   return entry.id;
 }
 
@@ -48,4 +50,5 @@ export async function deleteFuelEntry(context: CommandContext, id: string): Prom
   const entry = getFuelEntry(database, id);
   runTransaction(database, () => removeFuelEntry(database, entry));
   await deletePhotos(context, [entry.receiptPath]);
+  await syncReminders(context);
 }

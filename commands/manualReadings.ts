@@ -6,6 +6,7 @@ import { manualReadings } from "@/db/schema/odometer";
 import type { LocalDateTime } from "@/lib/dates/localDate";
 
 import type { CommandContext } from "./context";
+import { syncReminders } from "./reminderSync";
 
 interface ManualReadingInput {
   vehicleId: string;
@@ -26,8 +27,10 @@ export async function saveManualReading(
       .values({ ...input, id: generateId() })
       .run();
   });
+  await syncReminders(context);
 }
 
 export async function deleteManualReading(context: CommandContext, id: string): Promise<void> {
   context.database.delete(manualReadings).where(eq(manualReadings.id, id)).run();
+  await syncReminders(context);
 }

@@ -14,6 +14,7 @@ import type { VehicleInput } from "@/lib/vehicles/vehicleForm";
 
 import type { CommandContext } from "./context";
 import { deletePhotos } from "./photos";
+import { syncReminders } from "./reminderSync";
 
 /**
  * Moves the fill-ups of a tank that `updated` no longer has to the tank that replaces it, as when
@@ -61,6 +62,7 @@ export async function saveVehicle(
       createdAt: previous?.createdAt ?? clock.getNow().getTime(),
     });
   });
+  await syncReminders(context);
   return id;
 }
 
@@ -70,4 +72,5 @@ export async function deleteVehicle(context: CommandContext, id: string): Promis
   const photoPaths = listPhotoPaths(database, id);
   database.delete(vehicles).where(eq(vehicles.id, id)).run();
   await deletePhotos(context, photoPaths);
+  await syncReminders(context);
 }

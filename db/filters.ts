@@ -10,12 +10,26 @@ export interface Scope {
   period: Period;
 }
 
+/** No condition when `vehicleId` is null. */
+export function matchVehicle(column: SQLiteColumn, vehicleId: string | null): SQL | undefined {
+  return vehicleId === null ? undefined : eq(column, vehicleId);
+}
+
+/** True when `column` contains `text` in any letter case. LIKE would ignore case only in ASCII. */
+export function matchText(column: SQLiteColumn, text: string): SQL {
+  const characterPatterns = [...text].map((character) => {
+    const cases = character.toLowerCase() + character.toUpperCase();
+    return "]^".includes(character) ? character : `[${cases}]`;
+  });
+  return sql`${column} glob ${`*${characterPatterns.join("")}*`}`;
+}
+
 export function matchScope(
   table: { vehicleId: SQLiteColumn; date: SQLiteColumn },
   { vehicleId, period }: Scope,
 ): SQL | undefined {
   return and(
-    vehicleId === null ? undefined : eq(table.vehicleId, vehicleId),
+    matchVehicle(table.vehicleId, vehicleId),
     gte(table.date, period.start),
     lt(table.date, period.end),
   );

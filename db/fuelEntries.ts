@@ -1,7 +1,6 @@
 import { count, eq } from "drizzle-orm";
 
-import { getMonthPart } from "@/lib/dates/localDate";
-import { getMonthSpan } from "@/lib/dates/period";
+import { attachMonthTotals } from "@/lib/dates/monthTotals";
 
 import { sumCostsByMonth } from "./costs";
 import type { Database } from "./database";
@@ -15,17 +14,8 @@ export function getFuelEntry(database: Database, id: string): FuelEntry {
   return requireRow(entry, "fuel_entries", id);
 }
 
-export interface FuelListEntry extends FuelEntry {
-  /** The vehicle's fuel cost in this entry's month, including entries on other pages. */
-  monthTotalMilli: number;
-}
-
 /** One page of a vehicle's fill-ups, newest first. */
-export function listFuelEntries(
-  database: Database,
-  vehicleId: string,
-  page: Page,
-): FuelListEntry[] {
+export function listFuelEntries(database: Database, vehicleId: string, page: Page) {
   const entries = database
     .select()
     .from(fuelEntries)
@@ -34,16 +24,9 @@ export function listFuelEntries(
     .limit(page.limit)
     .offset(page.offset)
     .all();
-  const newest = entries[0];
-  const oldest = entries.at(-1);
-  if (!newest || !oldest) return [];
-
-  const period = getMonthSpan(oldest.date, newest.date);
-  const monthTotals = sumCostsByMonth(database, "fuel", { vehicleId, period });
-  return entries.map((entry) => ({
-    ...entry,
-    monthTotalMilli: monthTotals.get(getMonthPart(entry.date)) ?? 0,
-  }));
+  return attachMonthTotals(entries, (period) =>
+    sumCostsByMonth(database, "fuel", { vehicleId, period }),
+  );
 }
 
 export function countFuelEntries(database: Database, scope: Scope): number {

@@ -3,7 +3,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { ALL_TIME, type Period } from "@/lib/dates/period";
 
 import type { Database } from "./database";
-import { type Scope, selectTotal } from "./filters";
+import { matchVehicle, type Scope, selectTotal } from "./filters";
 import { requireRow } from "./rows";
 import { HAS_USABLE_READING } from "./schema/columns";
 import { fuelEntries } from "./schema/fuel";
@@ -19,44 +19,55 @@ export const READING_TABLES = [
   { source: "expense", table: expenses, hasTime: false },
 ] as const;
 
+type ReadingColumn = "odometer_km" | "date";
+
 /**
- * The first or last reading in `period`, or null, for the `vehicles` row of the enclosing query.
+ * `column` of the first or last reading in `period`, or null, for the `vehicles` row of the enclosing query.
  * Usable readings never decrease over time, so this is one index lookup per table.
  */
-function selectEdgeReadingKm(edge: "first" | "last", period: Period): SQL<number | null> {
+export function selectEdgeReading(
+  column: ReadingColumn,
+  edge: "first" | "last",
+  period: Period,
+): SQL {
   const direction = edge === "first" ? "asc" : "desc";
   const lookups = READING_TABLES.map(
     ({ table }) => sql`select (
-      select odometer_km from ${table}
+      select ${sql.raw(column)} from ${table}
       where vehicle_id = vehicles.id and date >= ${period.start} and date < ${period.end}
         and ${HAS_USABLE_READING}
       order by ${sql.raw(`date ${direction}, odometer_km ${direction}`)} limit 1
-    ) as km`,
+    ) as value`,
   );
   const aggregate = sql.raw(edge === "first" ? "min" : "max");
-  return sql`(select ${aggregate}(km) from (${sql.join(lookups, sql` union all `)}))`;
+  return sql`(select ${aggregate}(value) from (${sql.join(lookups, sql` union all `)}))`;
 }
 
 /** The highest reading of the enclosing query's `vehicles` row. */
 export function selectCurrentOdometerKm(): SQL<number> {
-  return sql`coalesce(${selectEdgeReadingKm("last", ALL_TIME)}, vehicles.start_odometer_km)`;
+  return sql`coalesce(${selectEdgeReading("odometer_km", "last", ALL_TIME)}, vehicles.start_odometer_km)`;
 }
 
-/**
- * The distance that the enclosing query's `vehicles` row covered in `period`: its last reading in
- * the period, minus the last one before it or, with none, the first one in it.
- */
+/** `column` of the reading that `period` starts from: the last one before it or, with none, the first one in it. */
+export function selectStartReading(column: ReadingColumn, period: Period): SQL {
+  const lastBefore = selectEdgeReading(column, "last", {
+    start: ALL_TIME.start,
+    end: period.start,
+  });
+  return sql`coalesce(${lastBefore}, ${selectEdgeReading(column, "first", period)})`;
+}
+
+/** The distance that the enclosing query's `vehicles` row covered in `period`. */
 export function selectDistanceKm(period: Period): SQL<number> {
-  const lastBefore = selectEdgeReadingKm("last", { start: ALL_TIME.start, end: period.start });
-  const startKm = sql`coalesce(${lastBefore}, ${selectEdgeReadingKm("first", period)})`;
-  return sql`coalesce(${selectEdgeReadingKm("last", period)} - ${startKm}, 0)`;
+  const endKm = selectEdgeReading("odometer_km", "last", period);
+  return sql`coalesce(${endKm} - ${selectStartReading("odometer_km", period)}, 0)`;
 }
 
 export function getDistanceKm(database: Database, { vehicleId, period }: Scope): number {
   const row = database
     .select({ distanceKm: selectTotal(selectDistanceKm(period)) })
     .from(vehicles)
-    .where(vehicleId === null ? undefined : eq(vehicles.id, vehicleId))
+    .where(matchVehicle(vehicles.id, vehicleId))
     .get();
   return row?.distanceKm ?? 0;
 }
@@ -71,5 +82,9 @@ export function getCurrentOdometerKm(database: Database, vehicleId: string): num
 }
 
 export function findFirstReadingKm(database: Database, vehicleId: string): number | null {
-  return getVehicleValue(database, vehicleId, selectEdgeReadingKm("first", ALL_TIME));
+  return getVehicleValue(
+    database,
+    vehicleId,
+    sql<number | null>`${selectEdgeReading("odometer_km", "first", ALL_TIME)}`,
+  );
 }

@@ -1,6 +1,6 @@
 import { and, eq, gt, ne, sql } from "drizzle-orm";
 
-import { getDatePart } from "@/lib/dates/localDate";
+import { addDays, getDatePart, type LocalDate } from "@/lib/dates/localDate";
 import type { Tank } from "@/lib/fuel/fuelTypes";
 import {
   type OdometerConflict,
@@ -13,6 +13,7 @@ import { READING_TABLES } from "./odometer";
 import { HAS_USABLE_READING } from "./schema/columns";
 import { fuelEntries } from "./schema/fuel";
 import { vehicles } from "./schema/vehicles";
+import { getVehicle } from "./vehicles";
 
 /** Where a new or edited record lies in a vehicle's history. */
 export interface ReadingPosition {
@@ -54,6 +55,12 @@ export function findAdjacentReading(
     sql`${sql.join(lookups, sql` union all `)} order by odometerKm ${direction}, date ${direction} limit 1`,
   );
   return reading ?? null;
+}
+
+/** The last reading up to the end of `date`; with none, the starting odometer. */
+export function getOdometerKmOn(database: Database, vehicleId: string, date: LocalDate): number {
+  const reading = findAdjacentReading(database, { vehicleId, date: addDays(date, 1) }, "previous");
+  return reading?.odometerKm ?? getVehicle(database, vehicleId).startOdometerKm;
 }
 
 /** Two charges, or fill-ups of different tanks, may share a reading. */

@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Database } from "./database";
+import { documentPhotos } from "./schema/documents";
 import { fuelEntries } from "./schema/fuel";
 import { expenses, serviceRecords } from "./schema/service";
 
@@ -9,6 +10,10 @@ export const PHOTO_COLUMNS = [
   { path: fuelEntries.receiptPath, vehicleId: sql`${fuelEntries.vehicleId}` },
   { path: serviceRecords.invoicePath, vehicleId: sql`${serviceRecords.vehicleId}` },
   { path: expenses.photoPath, vehicleId: sql`${expenses.vehicleId}` },
+  {
+    path: documentPhotos.path,
+    vehicleId: sql`(select vehicle_id from documents where id = document_id)`,
+  },
 ];
 
 /** Paths, relative to the document directory, of one vehicle's photos or of all photos. */

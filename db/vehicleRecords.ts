@@ -2,8 +2,10 @@ import { count, eq } from "drizzle-orm";
 
 import type { Database } from "./database";
 import { listPhotoPaths } from "./photos";
+import { documents } from "./schema/documents";
 import { fuelEntries } from "./schema/fuel";
 import { manualReadings } from "./schema/odometer";
+import { reminders } from "./schema/reminders";
 import { expenses, serviceRecords } from "./schema/service";
 
 /** The record types that are deleted with their vehicle. */
@@ -11,6 +13,8 @@ const RECORD_TABLES = [
   { kind: "fuelEntries", table: fuelEntries },
   { kind: "services", table: serviceRecords },
   { kind: "expenses", table: expenses },
+  { kind: "reminders", table: reminders },
+  { kind: "documents", table: documents },
   { kind: "readings", table: manualReadings },
 ] as const;
 

@@ -27,11 +27,21 @@ export function useManualReadings(vehicleId: string) {
 }
 
 interface ReviewOptions {
-  /** The record's accepted reading before the edit, which needs no second confirmation. */
+  /** The record before the edit. Its accepted reading needs no second confirmation. */
   storedKm?: number | null;
-  /** Receives the message for the odometer field. */
-  onConflict: (message: string) => void;
+  onConflict?: (message: string) => void;
+  stored?: { odometerKm: number | null; needsReview: boolean } | null;
+  /** Receives the message of a conflict at its odometer field. */
+  form?: {
+    setError(
+      name: "odometerKm",
+      error: { message: string },
+      options: { shouldFocus: boolean },
+    ): void;
+  };
 }
+
+type OptionalReading = Omit<ReadingCandidate, "odometerKm"> & { odometerKm: number | null };
 
 /** Returns a function that checks a typed reading with the user. It resolves to true if saving may proceed. */
 export function useOdometerReview() {
@@ -41,23 +51,26 @@ export function useOdometerReview() {
   const formatReading = (odometerKm: number) => formatter.formatDistance(odometerKm, 0, 1);
 
   return async (
-    candidate: ReadingCandidate,
-    { storedKm, onConflict }: ReviewOptions,
+    record: OptionalReading,
+    { stored, storedKm, form, onConflict }: ReviewOptions,
   ): Promise<boolean> => {
+    if (record.odometerKm === null) return true;
+    const candidate = { ...record, odometerKm: record.odometerKm };
     const conflict = findOdometerConflict(database, candidate);
     if (conflict) {
       const { source, date, odometerKm } = conflict.reading;
-      onConflict(
-        translate(`odometer.conflict.${conflict.kind}`, {
-          source: translate(`odometer.sources.${source}`),
-          date: formatter.formatDate(date),
-          odometer: formatReading(odometerKm),
-        }),
-      );
+      const message = translate(`odometer.conflict.${conflict.kind}`, {
+        source: translate(`odometer.sources.${source}`),
+        date: formatter.formatDate(date),
+        odometer: formatReading(odometerKm),
+      });
+      onConflict?.(message);
+      form?.setError("odometerKm", { message }, { shouldFocus: true });
       return false;
     }
-    if (candidate.odometerKm === storedKm) return true;
+    if (candidate.odometerKm === stored?.odometerKm && !stored.needsReview) return true;
 
+    if (candidate.odometerKm === storedKm) return true;
     const { name, startOdometerKm } = getVehicle(database, candidate.vehicleId);
     const odometer = formatReading(candidate.odometerKm);
     const cancelLabel = translate("odometer.correct");

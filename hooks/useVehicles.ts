@@ -1,6 +1,7 @@
 import { findLastUsedVehicleId } from "@/db/fuelSuggestions";
 import { getMonthSummary, listGarageVehicles } from "@/db/garage";
 import { findFirstReadingKm } from "@/db/odometer";
+import { listReminders } from "@/db/reminders";
 import { countVehicleRecords } from "@/db/vehicleRecords";
 import { getVehicle, listVehicles } from "@/db/vehicles";
 import { getVehicleSummary } from "@/db/vehicleSummary";
@@ -17,6 +18,7 @@ export function useGarage() {
   return useDatabaseQuery(["garage", today], (database) => ({
     vehicles: listGarageVehicles(database),
     month: getMonthSummary(database, today),
+    reminders: listReminders(database, today),
     lastUsedVehicleId: findLastUsedVehicleId(database),
   }));
 }

@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
 import type { KeyValueStore } from "./keyValueStore";
+import type { Notifier } from "./notifier";
 import type { PhotoPicker } from "./photoPicker";
 import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
@@ -17,6 +18,7 @@ export interface Services {
   fileStore: FileStore;
   filePicker: FilePicker;
   photoPicker: PhotoPicker;
+  notifier: Notifier;
   sharing: Sharing;
   speech: Speech;
   clock: Clock;

@@ -8,6 +8,7 @@ import type { Services } from "@/services/services";
 
 import { openMemoryDatabase } from "./database";
 import { createFakeClock } from "./fakes/fakeClock";
+import { createFakeNotifier } from "./fakes/fakeNotifier";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
 import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
@@ -52,6 +53,7 @@ export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
 export async function createTestContext(options: TestOptions = {}) {
   const database = await openMemoryDatabase();
   const fileStore = createMemoryFileStore();
+  const clock = createFakeClock("2027-01-08T09:41:00");
   const loggedErrors: unknown[] = [];
   let idCount = 0;
 
@@ -65,7 +67,8 @@ export async function createTestContext(options: TestOptions = {}) {
     photoPicker: createFakePhotoPicker(fileStore),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
-    clock: createFakeClock("2027-01-08T09:41:00"),
+    notifier: createFakeNotifier(clock),
+    clock,
     appVersion: "1.0.0",
     generateId: () => `id-${String(++idCount).padStart(6, "0")}`,
     openSystemSettings: async () => {},

@@ -1,9 +1,17 @@
 import type { CommandContext } from "@/commands/context";
+import { saveDocument } from "@/commands/documents";
+import { saveExpense } from "@/commands/expenses";
 import { saveFuelEntry } from "@/commands/fuelEntries";
+import { createReminders } from "@/commands/reminders";
+import { saveService } from "@/commands/services";
 import { saveVehicle } from "@/commands/vehicles";
 import { addDays } from "@/lib/dates/localDate";
+import type { DocumentInput } from "@/lib/documents/documentForm";
 import type { FuelEntryInput } from "@/lib/fuel/fuelForm";
 import type { PhotoInput } from "@/lib/photos/photoInput";
+import type { ReminderInput } from "@/lib/reminders/reminderForm";
+import type { ExpenseInput } from "@/lib/service/expenseForm";
+import type { ServiceInput } from "@/lib/service/serviceForm";
 import { toMilli } from "@/lib/units/money";
 import type { VehicleInput } from "@/lib/vehicles/vehicleForm";
 
@@ -78,4 +86,75 @@ export async function createPickedPhoto(
 
 export function listStoredPhotos({ fileStore }: CommandContext) {
   return fileStore.listFiles(fileStore.getDocumentUri("photos"));
+}
+
+/** Saves an oil change with 50.00 of labor. */
+export function addService(
+  context: CommandContext,
+  vehicleId: string,
+  overrides: Partial<ServiceInput> & { id?: string } = {},
+) {
+  return saveService(context, {
+    vehicleId,
+    date: "2027-01-05",
+    types: ["oilChange"],
+    odometerKm: null,
+    parts: [],
+    laborMilli: 50_000,
+    workshop: null,
+    invoice: null,
+    notes: null,
+    ...overrides,
+  });
+}
+
+/** Saves a toll of 5.00, and returns its id. */
+export function addExpense(
+  context: CommandContext,
+  vehicleId: string,
+  overrides: Partial<ExpenseInput> & { id?: string } = {},
+) {
+  return saveExpense(context, {
+    vehicleId,
+    date: "2027-01-05",
+    category: "toll",
+    costMilli: 5000,
+    odometerKm: null,
+    notes: null,
+    photo: null,
+    ...overrides,
+  });
+}
+
+/** Creates an oil change reminder. `overrides` must give an interval. */
+export function addReminder(
+  context: CommandContext,
+  vehicleId: string,
+  overrides: Partial<ReminderInput>,
+) {
+  return createReminders(context, {
+    vehicleIds: [vehicleId],
+    type: "oilChange",
+    everyKm: null,
+    everyMonths: null,
+    lastDate: null,
+    lastOdometerKm: null,
+    ...overrides,
+  });
+}
+
+/** Saves a personal insurance document, and returns its id. */
+export function addDocument(
+  context: CommandContext,
+  overrides: Partial<DocumentInput> & { id?: string } = {},
+) {
+  return saveDocument(context, {
+    type: "insurance",
+    vehicleId: null,
+    name: null,
+    number: null,
+    expiryDate: null,
+    photos: [],
+    ...overrides,
+  });
 }

@@ -4,6 +4,8 @@ import { Button, EmptyState, ScrollContent } from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useSettings } from "@/hooks/useSettings";
 
+import { VaultRow } from "./VaultRow";
+
 export function EmptyGarage() {
   const navigation = useNavigation();
   const { translate } = useLocalization();
@@ -21,6 +23,7 @@ export function EmptyGarage() {
           onPress={() => navigation.navigate("VehicleForm", {})}
         />
       </EmptyState>
+      <VaultRow />
     </ScrollContent>
   );
 }

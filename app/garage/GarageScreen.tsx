@@ -4,11 +4,14 @@ import { MonthHero } from "@/components/ui/garage/MonthHero";
 import { VehicleList } from "@/components/ui/garage/VehicleList";
 import { VehicleRow } from "@/components/ui/garage/VehicleRow";
 import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primitives";
+import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
+import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useGarage } from "@/hooks/useVehicles";
 
 import { EmptyGarage } from "./EmptyGarage";
 import { Shortcuts } from "./Shortcuts";
+import { VaultRow } from "./VaultRow";
 
 export function GarageScreen() {
   const navigation = useNavigation();
@@ -17,16 +20,19 @@ export function GarageScreen() {
 
   return (
     <QueryScreen kind="tab" title={title} query={useGarage()}>
-      {({ vehicles, month, lastUsedVehicleId }) => (
+      {({ vehicles, month, reminders, lastUsedVehicleId }) => (
         <Screen
           kind="tab"
           title={title}
           actions={
-            <IconButton
-              icon="cog-outline"
-              label={translate("settings.title")}
-              onPress={() => navigation.navigate("Settings")}
-            />
+            <>
+              {vehicles.length + reminders.length > 0 && <ReminderBell reminders={reminders} />}
+              <IconButton
+                icon="cog-outline"
+                label={translate("settings.title")}
+                onPress={() => navigation.navigate("Settings")}
+              />
+            </>
           }
         >
           {vehicles.length === 0 ? (
@@ -38,22 +44,30 @@ export function GarageScreen() {
                 <>
                   <MonthHero summary={month} />
                   {lastUsedVehicleId === null ? (
-                    <Notice
-                      icon="archive-outline"
-                      title={translate("garage.allArchived")}
-                      message={translate("garage.allArchivedHint")}
-                    />
+                    <>
+                      <Notice
+                        icon="archive-outline"
+                        title={translate("garage.allArchived")}
+                        message={translate("garage.allArchivedHint")}
+                      />
+                      <VaultRow />
+                    </>
                   ) : (
                     <Shortcuts vehicleId={lastUsedVehicleId} />
                   )}
                 </>
               }
-              renderVehicle={(vehicle) => (
-                <VehicleRow
-                  vehicle={vehicle}
-                  onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.id })}
-                />
-              )}
+              renderVehicle={(vehicle) => {
+                const reminder = reminders.find(({ vehicleId }) => vehicleId === vehicle.id);
+                return (
+                  <VehicleRow
+                    vehicle={vehicle}
+                    onPress={() => navigation.navigate("VehicleDetail", { vehicleId: vehicle.id })}
+                  >
+                    {reminder && <ReminderStrip reminder={reminder} />}
+                  </VehicleRow>
+                );
+              }}
             />
           )}
         </Screen>

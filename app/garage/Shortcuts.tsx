@@ -14,6 +14,21 @@ export function Shortcuts({ vehicleId }: { vehicleId: string }) {
         label={translate("garage.shortcuts.fuel")}
         onPress={() => navigation.navigate("FuelForm", { vehicleId })}
       />
+      <IconCard
+        icon="wrench-outline"
+        label={translate("garage.shortcuts.service")}
+        onPress={() => navigation.navigate("ServiceForm", { vehicleId })}
+      />
+      <IconCard
+        icon="receipt-text-outline"
+        label={translate("garage.shortcuts.expense")}
+        onPress={() => navigation.navigate("ExpenseForm", { vehicleId })}
+      />
+      <IconCard
+        icon="shield-lock-outline"
+        label={translate("documents.vault")}
+        onPress={() => navigation.navigate("Vault")}
+      />
     </Row>
   );
 }

@@ -1,8 +1,16 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { DocumentDetailScreen } from "@/app/documents/DocumentDetailScreen";
+import { DocumentFormScreen } from "@/app/documents/DocumentFormScreen";
+import { VaultScreen } from "@/app/documents/VaultScreen";
 import { FuelFormScreen } from "@/app/fuel/FuelFormScreen";
 import { PhotoViewerScreen } from "@/app/photos/PhotoViewerScreen";
+import { ReminderFormScreen } from "@/app/reminders/ReminderFormScreen";
+import { RemindersScreen } from "@/app/reminders/RemindersScreen";
+import { ExpenseFormScreen } from "@/app/service/ExpenseFormScreen";
+import { ServiceFormScreen } from "@/app/service/ServiceFormScreen";
+import { ServiceHistoryScreen } from "@/app/service/ServiceHistoryScreen";
 import { AboutScreen } from "@/app/settings/AboutScreen";
 import { FirstRunScreen } from "@/app/settings/FirstRunScreen";
 import { PaymentMethodsScreen } from "@/app/settings/PaymentMethodsScreen";
@@ -32,6 +40,10 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         VehicleDetail: VehicleDetailScreen,
+        ServiceHistory: ServiceHistoryScreen,
+        Reminders: RemindersScreen,
+        Vault: VaultScreen,
+        DocumentDetail: DocumentDetailScreen,
         Settings: SettingsScreen,
         Units: UnitsScreen,
         PaymentMethods: PaymentMethodsScreen,
@@ -45,6 +57,10 @@ export const RootStack = createNativeStackNavigator({
         VehicleForm: VehicleFormScreen,
         OdometerForm: OdometerFormScreen,
         FuelForm: FuelFormScreen,
+        ServiceForm: ServiceFormScreen,
+        ExpenseForm: ExpenseFormScreen,
+        ReminderForm: ReminderFormScreen,
+        DocumentForm: DocumentFormScreen,
         PhotoViewer: PhotoViewerScreen,
       },
     },

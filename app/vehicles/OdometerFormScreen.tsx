@@ -37,10 +37,7 @@ export function OdometerFormScreen({ route }: StaticScreenProps<{ vehicleId: str
 
   async function submitReading(values: z.output<typeof schema>) {
     const reading = { ...values, vehicleId };
-    const isAccepted = await reviewOdometer(reading, {
-      onConflict: (message) => form.setError("odometerKm", { message }),
-    });
-    if (!isAccepted) return null;
+    if (!(await reviewOdometer(reading, { form }))) return null;
     await saveReading(reading);
     return translate("odometer.form.saved");
   }

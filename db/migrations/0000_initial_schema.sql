@@ -1,3 +1,22 @@
+CREATE TABLE `document_photos` (
+	`document_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`path` text NOT NULL,
+	PRIMARY KEY(`document_id`, `position`),
+	FOREIGN KEY (`document_id`) REFERENCES `documents`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text,
+	`type` text NOT NULL,
+	`name` text,
+	`number` text,
+	`expiry_date` text,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `documents_vehicle` ON `documents` (`vehicle_id`);--> statement-breakpoint
 CREATE TABLE `fuel_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -48,6 +67,24 @@ CREATE TABLE `manual_readings` (
 );
 --> statement-breakpoint
 CREATE INDEX `manual_readings_vehicle_date` ON `manual_readings` (`vehicle_id`,`date`,`odometer_km`);--> statement-breakpoint
+CREATE TABLE `reminder_notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`deliver_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`type` text NOT NULL,
+	`every_km` real,
+	`every_months` integer,
+	`start_date` text NOT NULL,
+	`start_odometer_km` real NOT NULL,
+	`is_start_assumed` integer NOT NULL,
+	FOREIGN KEY (`vehicle_id`) REFERENCES `vehicles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reminders_vehicle` ON `reminders` (`vehicle_id`);--> statement-breakpoint
 CREATE TABLE `expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,
@@ -78,11 +115,13 @@ CREATE TABLE `service_items` (
 	`service_id` text NOT NULL,
 	`type` text NOT NULL,
 	`position` integer NOT NULL,
+	`vehicle_id` text NOT NULL,
+	`date` text NOT NULL,
 	PRIMARY KEY(`service_id`, `type`),
 	FOREIGN KEY (`service_id`) REFERENCES `service_records`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `service_items_type` ON `service_items` (`type`);--> statement-breakpoint
+CREATE INDEX `service_items_vehicle_type` ON `service_items` (`vehicle_id`,`type`,`date`);--> statement-breakpoint
 CREATE TABLE `service_records` (
 	`id` text PRIMARY KEY NOT NULL,
 	`vehicle_id` text NOT NULL,

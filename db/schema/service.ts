@@ -41,10 +41,13 @@ export const serviceItems = sqliteTable(
     /** A ServiceType. */
     type: text("type").notNull(),
     position: integer("position").notNull(),
+    /** Copied from the visit, so that a reminder finds its newest service with one index lookup. */
+    vehicleId: text("vehicle_id").notNull(),
+    date: text("date").notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.serviceId, table.type] }),
-    index("service_items_type").on(table.type),
+    index("service_items_vehicle_type").on(table.vehicleId, table.type, table.date),
   ],
 );
 

@@ -14,6 +14,7 @@ import {
   createBrowserSharing,
 } from "./files";
 import { getBrowserLocale } from "./locale";
+import { createBrowserNotifier } from "./notifier";
 import { getScenario, getUrlParameter } from "./scenario";
 import { browserSpeech } from "./speech";
 import { seedScenario } from "../sample/seedScenario";
@@ -43,6 +44,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     fileStore,
     filePicker: createBrowserFilePicker(fileStore),
     photoPicker: createBrowserPhotoPicker(fileStore, scenario),
+    notifier: createBrowserNotifier(scenario),
     sharing: createBrowserSharing(fileStore),
     speech: browserSpeech,
     clock: { getNow: () => new Date() },

@@ -6,7 +6,9 @@ import { getDefaultSettings } from "@/lib/settings/settings";
 import { createI18n } from "@/locales";
 import type { Services } from "@/services/services";
 
+import { insertSampleDocuments } from "./documents";
 import { insertFleet, insertSampleGarage } from "./garages";
+import { insertFleetMaintenance, insertSampleMaintenance } from "./maintenance";
 import type { Scenario } from "../browser/scenario";
 
 /** Fills a new `database` with the records of `scenario`. */
@@ -29,7 +31,10 @@ export async function seedScenario(
 
   if (scenario === "fleet") {
     insertFleet(context, 100, 500);
+    insertFleetMaintenance(context, 16, 10);
     return;
   }
   insertSampleGarage(context);
+  insertSampleMaintenance(context);
+  await insertSampleDocuments(context);
 }

@@ -46,6 +46,8 @@ export function createCodecs(
   const localeGrouping = [decimalSeparator === "," ? "." : ","] as const;
 
   return {
+    count: createCodec({ toStored: Number, toTyped: Number, maxDecimals: 0 }),
+
     /** Stored in kilometres. */
     distance: createCodec({
       toStored: (distance) => distance * kmPerUnit,

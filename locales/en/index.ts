@@ -1,8 +1,11 @@
 import common from "./common.json";
+import documents from "./documents.json";
+import expenses from "./expenses.json";
 import fuel from "./fuel.json";
 import garage from "./garage.json";
 import odometer from "./odometer.json";
 import photos from "./photos.json";
+import reminders from "./reminders.json";
 import service from "./service.json";
 import settings from "./settings.json";
 import units from "./units.json";
@@ -10,10 +13,13 @@ import vehicles from "./vehicles.json";
 
 export const en = {
   common,
+  documents,
+  expenses,
   fuel,
   garage,
   odometer,
   photos,
+  reminders,
   service,
   settings,
   units,

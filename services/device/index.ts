@@ -5,6 +5,7 @@ import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
+import { deviceNotifier } from "./notifier";
 import { deviceSpeech } from "./speech";
 import type { NativeViews } from "../nativeViews";
 import type { Services } from "../services";
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     fileStore: deviceFileStore,
     filePicker: deviceFilePicker,
     photoPicker: devicePhotoPicker,
+    notifier: deviceNotifier,
     sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
     speech: deviceSpeech,
     clock: { getNow: () => new Date() },

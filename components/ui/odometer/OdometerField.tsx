@@ -11,7 +11,7 @@ interface OdometerFieldProps<Values extends FieldValues, Output> {
   name: FieldPathByValue<Values, string>;
   position: ReadingPosition;
   kind?: "number" | "largeNumber";
-  status?: string;
+  placeholder?: string;
   autoFocus?: boolean;
 }
 

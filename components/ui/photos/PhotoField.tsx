@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { Icon, ListRow, Row, Section, Touchable } from "@/components/ui/primitives";
 import { radii, shadows, touchTargets } from "@/constants/theme";
 import { useAction } from "@/hooks/useAction";
-import { useServices } from "@/hooks/useAppInstance";
 import { useLocalization } from "@/hooks/useLocalization";
 import { usePhotoUri, usePickPhoto } from "@/hooks/usePhotos";
 import { defineStyles } from "@/hooks/useTheme";
 import type { PhotoInput } from "@/lib/photos/photoInput";
+
+import { PhotoThumbnail } from "./PhotoThumbnail";
 
 interface PhotoListFieldProps {
   label: string;
@@ -23,7 +23,6 @@ export function PhotoListField({ label, value: photos, onChange, maxCount }: Pho
   const styles = useStyles();
   const navigation = useNavigation();
   const { translate } = useLocalization();
-  const { fileStore } = useServices();
   const { runAction } = useAction();
   const pickPhoto = usePickPhoto();
   const getPhotoUri = usePhotoUri();
@@ -39,19 +38,14 @@ export function PhotoListField({ label, value: photos, onChange, maxCount }: Pho
         <Row wraps gap="sm">
           {photos.map((photo, index) => (
             <View key={getPhotoUri(photo)}>
-              <Touchable
-                aria-label={translate("photos.view", { number: index + 1 })}
+              <PhotoThumbnail
+                photo={photo}
+                index={index}
+                size={{ width: 112, aspectRatio: 1 }}
                 onPress={() =>
                   navigation.navigate("PhotoViewer", { title: label, photos, initialIndex: index })
                 }
-              >
-                <Image
-                  accessibilityLabel={label}
-                  source={fileStore.getImageSource(getPhotoUri(photo))}
-                  cachePolicy="memory"
-                  style={styles.thumbnail}
-                />
-              </Touchable>
+              />
               <Touchable
                 aria-label={translate("photos.remove", { number: index + 1 })}
                 onPress={() => onChange(photos.filter((other) => other !== photo))}
@@ -94,14 +88,6 @@ export function PhotoField({ label, value, onChange }: PhotoFieldProps) {
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  thumbnail: {
-    width: 112,
-    height: 112,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.controlBackground,
-  },
   removeTarget: {
     position: "absolute",
     top: 0,

@@ -55,7 +55,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { logError } = useServices();
   const { requestConfirmation } = useDialog();
   const { runAction } = useAction();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const [failureCause, setFailureCause] = useState<string | null>(null);
   const isFinishedRef = useRef(false);
 
@@ -135,7 +135,11 @@ export function FormScreen<Values extends FieldValues, Output>({
         )}
         <Button
           label={submitLabel}
-          detail={submitDetail}
+          detail={
+            Object.keys(errors).length > 0
+              ? translate("common.validation.incomplete")
+              : submitDetail
+          }
           onPress={() => runAction(form.handleSubmit(saveOutput))}
         />
       </ScreenFooter>

@@ -36,22 +36,23 @@ export function Screen({ title, kind = "stack", actions, children }: ScreenProps
       {title !== undefined && (
         <Row gap="sm" style={styles.header}>
           {!isTab && (
-            <IconButton
-              icon={kind === "modal" ? "close" : "chevron-left"}
-              label={translate(kind === "modal" ? "common.close" : "common.back")}
-              onPress={() => navigation.goBack()}
-            />
+            <View style={styles.side}>
+              <IconButton
+                icon={kind === "modal" ? "close" : "chevron-left"}
+                label={translate(kind === "modal" ? "common.close" : "common.back")}
+                onPress={() => navigation.goBack()}
+              />
+            </View>
           )}
           <Text
             role="heading"
             variant={isTab ? "title" : "heading"}
             align={isTab ? undefined : "center"}
             numberOfLines={1}
-            style={styles.title}
           >
             {title}
           </Text>
-          <Row gap="sm" style={styles.actions}>
+          <Row gap="sm" justify="flex-end" style={styles.side}>
             {actions}
           </Row>
         </Row>
@@ -104,8 +105,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
 const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
   header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  title: { flex: 1 },
-  actions: { minWidth: touchTargets.default },
+  side: { flexGrow: 1, flexBasis: 0, minWidth: touchTargets.default },
   content: { flexGrow: 1 },
   footer: {
     paddingHorizontal: spacing.lg,

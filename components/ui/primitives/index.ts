@@ -36,3 +36,4 @@ export { TextButton } from "./TextButton";
 export { TextField } from "./TextField";
 export { TextPromptSheet } from "./TextPromptSheet";
 export { Touchable } from "./Touchable";
+export { FieldError } from "./FieldError";

@@ -1,10 +1,12 @@
 import { useState } from "react";
 
 import { Chip, ChipRow, ChipSelect, OptionSheet } from "@/components/ui/primitives";
+import type { IconName } from "@/constants/icons";
 import type { Vehicle } from "@/db/schema/vehicles";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useVehicles } from "@/hooks/useVehicles";
 import { joinDetails } from "@/lib/text/joinDetails";
+import type { Translate } from "@/locales";
 
 import { VehicleLogo, VehicleTile } from "./VehicleLogo";
 
@@ -16,7 +18,22 @@ interface VehicleChipProps {
   onSelect: (vehicle: Vehicle) => void;
   /** Adds the option "All vehicles". */
   onSelectAll?: () => void;
+  /** Gives that option another meaning, such as "Personal". */
+  allOption?: { label: string; icon: IconName };
   includesArchived?: boolean;
+}
+
+export function toVehicleOption(vehicle: Vehicle, translate: Translate) {
+  return {
+    value: vehicle.id,
+    label: vehicle.name,
+    detail: joinDetails(
+      vehicle.make,
+      vehicle.plate,
+      vehicle.isArchived && translate("vehicles.archived"),
+    ),
+    leading: <VehicleTile vehicle={vehicle} />,
+  };
 }
 
 function useSelectableVehicles(vehicleId: string | null, includesArchived: boolean): Vehicle[] {
@@ -31,6 +48,7 @@ export function VehicleChip({
   vehicleId,
   onSelect,
   onSelectAll,
+  allOption,
   includesArchived = false,
 }: VehicleChipProps) {
   const { translate } = useLocalization();
@@ -38,23 +56,15 @@ export function VehicleChip({
   const vehicles = useSelectableVehicles(vehicleId, includesArchived);
   const selected = vehicles.find(({ id }) => id === vehicleId);
   const label = translate("vehicles.label");
-  const allOption = {
+  const nullOption = {
     value: null,
     label: translate("vehicles.all"),
     icon: "garage-variant",
+    ...allOption,
   } as const;
-  const name = vehicleId === null ? allOption.label : (selected?.name ?? label);
+  const name = vehicleId === null ? nullOption.label : (selected?.name ?? label);
 
-  const options = vehicles.map((vehicle) => ({
-    value: vehicle.id,
-    label: vehicle.name,
-    detail: joinDetails(
-      vehicle.make,
-      vehicle.plate,
-      vehicle.isArchived && translate("vehicles.archived"),
-    ),
-    leading: <VehicleTile vehicle={vehicle} />,
-  }));
+  const options = vehicles.map((vehicle) => toVehicleOption(vehicle, translate));
 
   function selectOption(selectedId: string | null) {
     const vehicle = vehicles.find(({ id }) => id === selectedId);
@@ -74,7 +84,7 @@ export function VehicleChip({
       {isOpen && (
         <OptionSheet<string | null>
           label={label}
-          options={onSelectAll ? [allOption, ...options] : options}
+          options={onSelectAll ? [nullOption, ...options] : options}
           value={vehicleId}
           onChange={(selectedId) => selectedId !== vehicleId && selectOption(selectedId)}
           onClose={() => setIsOpen(false)}
