@@ -35,8 +35,12 @@ function createAppDriver(page: Page, testInfo: TestInfo) {
 
     /** Opens the dev entry. `query` is its URL query, such as "scenario=empty". */
     async openApp(query = "") {
-      await page.goto(`/?${query}`);
-      await page.getByRole("heading").first().waitFor({ timeout: START_TIMEOUT_MS });
+      await page.goto(`/?${query}`, { waitUntil: "commit" });
+      const startError = await Promise.race([
+        page.getByRole("heading").first().waitFor({ timeout: START_TIMEOUT_MS }),
+        page.waitForEvent("pageerror", { timeout: 0 }),
+      ]);
+      if (startError) throw startError;
     },
 
     findControl,
