@@ -6,6 +6,7 @@ import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
 import type { KeyValueStore } from "./keyValueStore";
 import type { Notifier } from "./notifier";
+import type { PdfPrinter } from "./pdfPrinter";
 import type { PhotoPicker } from "./photoPicker";
 import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
@@ -19,6 +20,7 @@ export interface Services {
   filePicker: FilePicker;
   photoPicker: PhotoPicker;
   notifier: Notifier;
+  pdfPrinter: PdfPrinter;
   sharing: Sharing;
   speech: Speech;
   clock: Clock;

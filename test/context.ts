@@ -9,6 +9,7 @@ import type { Services } from "@/services/services";
 import { openMemoryDatabase } from "./database";
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeNotifier } from "./fakes/fakeNotifier";
+import { createFakePdfPrinter } from "./fakes/fakePdfPrinter";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
 import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
@@ -65,6 +66,7 @@ export async function createTestContext(options: TestOptions = {}) {
     fileStore,
     filePicker: createFakeFilePicker(fileStore),
     photoPicker: createFakePhotoPicker(fileStore),
+    pdfPrinter: createFakePdfPrinter(fileStore),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
     notifier: createFakeNotifier(clock),

@@ -1,6 +1,7 @@
 import { App } from "@/app/App";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
+import { createFakePdfPrinter } from "@/test/fakes/fakePdfPrinter";
 import { randomUUID } from "expo-crypto";
 import { clear, createStore, del, get, set } from "idb-keyval";
 import type { ComponentType } from "react";
@@ -15,6 +16,7 @@ import {
 } from "./files";
 import { getBrowserLocale } from "./locale";
 import { createBrowserNotifier } from "./notifier";
+import { withPrintDialog } from "./printing";
 import { getScenario, getUrlParameter } from "./scenario";
 import { browserSpeech } from "./speech";
 import { seedScenario } from "../sample/seedScenario";
@@ -45,7 +47,8 @@ export async function createBrowserApp(): Promise<ComponentType> {
     filePicker: createBrowserFilePicker(fileStore),
     photoPicker: createBrowserPhotoPicker(fileStore, scenario),
     notifier: createBrowserNotifier(scenario),
-    sharing: createBrowserSharing(fileStore),
+    pdfPrinter: createFakePdfPrinter(fileStore),
+    sharing: withPrintDialog(createBrowserSharing(fileStore), fileStore),
     speech: browserSpeech,
     clock: { getNow: () => new Date() },
     locale: getBrowserLocale(),

@@ -4,8 +4,10 @@ import expenses from "./expenses.json";
 import fuel from "./fuel.json";
 import garage from "./garage.json";
 import odometer from "./odometer.json";
+import periods from "./periods.json";
 import photos from "./photos.json";
 import reminders from "./reminders.json";
+import reports from "./reports.json";
 import service from "./service.json";
 import settings from "./settings.json";
 import units from "./units.json";
@@ -18,8 +20,10 @@ export const en = {
   fuel,
   garage,
   odometer,
+  periods,
   photos,
   reminders,
+  reports,
   service,
   settings,
   units,

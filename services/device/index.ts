@@ -13,6 +13,7 @@ import { openDeviceDatabase } from "./database";
 import { DeviceDatePicker } from "./DeviceDatePicker";
 import { deviceFilePicker } from "./filePicker";
 import { deviceFileStore } from "./fileStore";
+import { devicePdfPrinter } from "./pdfPrinter";
 import { devicePhotoPicker } from "./photoPicker";
 
 export function createDeviceServices(): Services {
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     filePicker: deviceFilePicker,
     photoPicker: devicePhotoPicker,
     notifier: deviceNotifier,
+    pdfPrinter: devicePdfPrinter,
     sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
     speech: deviceSpeech,
     clock: { getNow: () => new Date() },
