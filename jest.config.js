@@ -38,7 +38,11 @@ module.exports = {
       testMatch: ["<rootDir>/**/*.test.tsx"],
       resolver: "react-native-worklets/jest/resolver.js",
       transform: { "\\.mjs$": "babel-jest" },
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      testEnvironment: "<rootDir>/test/setup/canvasKitEnvironment.js",
+      setupFiles: [
+        "react-native-gesture-handler/jestSetup",
+        "@shopify/react-native-skia/jestSetup",
+      ],
       setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.ts", "<rootDir>/test/setup/screens.ts"],
     },
   ],

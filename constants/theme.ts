@@ -87,6 +87,13 @@ export const tones = {
   info: { background: "infoContainer", foreground: "info" },
 } as const satisfies Record<string, { background: ColorRole; foreground: ColorRole }>;
 
+export const CATEGORY_COLORS = {
+  fuel: "chartFuel",
+  service: "chartService",
+  parts: "chartParts",
+  other: "chartOther",
+} as const satisfies Record<string, ColorRole>;
+
 export type Tone = keyof typeof tones;
 
 /** The gutter is `lg`; blocks are `md` apart and rows `sm`. */

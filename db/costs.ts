@@ -1,7 +1,12 @@
 import { sql } from "drizzle-orm";
 
-import { buildCosts, COST_CATEGORIES, type CostCategory, type Costs } from "@/lib/costs/costs";
-import type { LocalMonth } from "@/lib/dates/localDate";
+import {
+  buildCosts,
+  COST_CATEGORIES,
+  type CostCategory,
+  type Costs,
+  type MonthlyCosts,
+} from "@/lib/costs/costs";
 import { listMonths } from "@/lib/dates/period";
 
 import type { Database } from "./database";
@@ -30,33 +35,39 @@ export function getCosts(database: Database, scope: Scope): Costs {
   });
 }
 
-/** Months without a record of `category` are absent. */
-export function sumCostsByMonth(
+type Grouping = "month" | "vehicle";
+
+/** Sums `category` by LocalMonth or by vehicle id. Groups without a record are absent. */
+export function sumCategory(
   database: Database,
   category: CostCategory,
+  grouping: Grouping,
   scope: Scope,
-): Map<LocalMonth, number> {
+): Map<string, number> {
   const { from, record, cost } = COST_SOURCES[category];
+  const groupKey = grouping === "month" ? selectMonth(record.date) : record.vehicleId;
   return new Map(
-    database.values<[LocalMonth, number]>(sql`
-      select ${selectMonth(record.date)} as month, ${selectTotal(cost)} from ${from}
-      where ${matchScope(record, scope)} group by month
+    database.values<[string, number]>(sql`
+      select ${groupKey} as group_key, ${selectTotal(cost)} from ${from}
+      where ${matchScope(record, scope)} group by group_key
     `),
   );
 }
 
-export interface MonthlyCosts {
-  month: LocalMonth;
-  costs: Costs;
+/** Sums every category, and returns a lookup by LocalMonth or by vehicle id. */
+export function sumCosts(
+  database: Database,
+  grouping: Grouping,
+  scope: Scope,
+): (groupKey: string) => Costs {
+  const sums = new Map(
+    COST_CATEGORIES.map((category) => [category, sumCategory(database, category, grouping, scope)]),
+  );
+  return (groupKey) => buildCosts((category) => sums.get(category)?.get(groupKey) ?? 0);
 }
 
 /** One element for every month of the bounded `scope.period`, oldest first. */
 export function listMonthlyCosts(database: Database, scope: Scope): MonthlyCosts[] {
-  const totals = new Map(
-    COST_CATEGORIES.map((category) => [category, sumCostsByMonth(database, category, scope)]),
-  );
-  return listMonths(scope.period).map((month) => ({
-    month,
-    costs: buildCosts((category) => totals.get(category)?.get(month) ?? 0),
-  }));
+  const getMonthCosts = sumCosts(database, "month", scope);
+  return listMonths(scope.period).map((month) => ({ month, costs: getMonthCosts(month) }));
 }

@@ -3,6 +3,7 @@ import { and, count, eq, gte, isNotNull, or, sql } from "drizzle-orm";
 import { ALL_TIME, type Period } from "@/lib/dates/period";
 import { estimateConsumption } from "@/lib/fuel/estimate";
 import type { VehicleTank } from "@/lib/fuel/fuelTypes";
+import type { Interval } from "@/lib/fuel/intervals";
 import type { Efficiency } from "@/lib/units/efficiency";
 
 import type { Database } from "./database";
@@ -42,6 +43,21 @@ export function findEstimatedEfficiency(
   return estimate && { ...estimate, amountUnit: vehicleTank.amountUnit, isEstimate: true };
 }
 
+/** Turns the `sums` of a tank's closed intervals into its average. Without any, it estimates. */
+export function toAverageEfficiency(
+  database: Database,
+  {
+    vehicleId,
+    vehicleTank,
+    period,
+  }: { vehicleId: string; vehicleTank: VehicleTank; period: Period },
+  sums: Interval | undefined,
+): Efficiency | null {
+  return sums && sums.distanceKm > 0
+    ? { ...sums, amountUnit: vehicleTank.amountUnit, isEstimate: false }
+    : findEstimatedEfficiency(database, vehicleId, vehicleTank, period);
+}
+
 /** Total distance over total amount of the intervals closed in `period`; with none, the estimate. */
 export function findAverageEfficiency(
   database: Database,
@@ -57,9 +73,7 @@ export function findAverageEfficiency(
     .from(fuelEntries)
     .where(matchTankInPeriod(vehicleId, vehicleTank, period))
     .get();
-  return totals && totals.distanceKm > 0
-    ? { ...totals, amountUnit: vehicleTank.amountUnit, isEstimate: false }
-    : findEstimatedEfficiency(database, vehicleId, vehicleTank, period);
+  return toAverageEfficiency(database, { vehicleId, vehicleTank, period }, totals);
 }
 
 /** The median kilometres per stored unit over the closed intervals of `chain`. */

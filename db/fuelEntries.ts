@@ -2,7 +2,7 @@ import { count, eq } from "drizzle-orm";
 
 import { attachMonthTotals } from "@/lib/dates/monthTotals";
 
-import { sumCostsByMonth } from "./costs";
+import { sumCategory } from "./costs";
 import type { Database } from "./database";
 import { matchScope, type Scope } from "./filters";
 import { type Chain, matchChain, NEWEST_FIRST, refreshIntervals } from "./fuelChain";
@@ -25,7 +25,7 @@ export function listFuelEntries(database: Database, vehicleId: string, page: Pag
     .offset(page.offset)
     .all();
   return attachMonthTotals(entries, (period) =>
-    sumCostsByMonth(database, "fuel", { vehicleId, period }),
+    sumCategory(database, "fuel", "month", { vehicleId, period }),
   );
 }
 

@@ -1,13 +1,13 @@
 import { getTableColumns, sql } from "drizzle-orm";
 
-import type { Costs } from "@/lib/costs/costs";
+import type { Costs, MonthlyCosts } from "@/lib/costs/costs";
 import type { LocalDate } from "@/lib/dates/localDate";
 import { getRecentMonths } from "@/lib/dates/period";
 import { MIN_ESTIMATE_ENTRY_COUNT } from "@/lib/fuel/estimate";
 import { listTanks, type Tank } from "@/lib/fuel/fuelTypes";
 import type { Efficiency } from "@/lib/units/efficiency";
 
-import { getCosts, listMonthlyCosts, type MonthlyCosts } from "./costs";
+import { getCosts, listMonthlyCosts } from "./costs";
 import type { Database } from "./database";
 import { findEstimatedEfficiency } from "./efficiency";
 import { countFuelEntries } from "./fuelEntries";

@@ -1,6 +1,7 @@
 import { eq, sql } from "drizzle-orm";
 
 import type { Database } from "./database";
+import { matchVehicle } from "./filters";
 import { requireRow } from "./rows";
 import { type Vehicle, vehicles } from "./schema/vehicles";
 
@@ -14,7 +15,12 @@ export function getVehicle(database: Database, id: string): Vehicle {
   );
 }
 
-/** Every vehicle by name, with the archived ones last. */
-export function listVehicles(database: Database): Vehicle[] {
-  return database.select().from(vehicles).orderBy(vehicles.isArchived, BY_VEHICLE_NAME).all();
+/** Every vehicle by name, with the archived ones last; or only the one with `vehicleId`. */
+export function listVehicles(database: Database, vehicleId: string | null = null): Vehicle[] {
+  return database
+    .select()
+    .from(vehicles)
+    .where(matchVehicle(vehicles.id, vehicleId))
+    .orderBy(vehicles.isArchived, BY_VEHICLE_NAME)
+    .all();
 }

@@ -5,15 +5,17 @@ import { previewInterval } from "@/db/fuelChain";
 import { findOdometerConflict } from "@/db/odometerCheck";
 import { suggestsUnloggedFillUp } from "@/lib/fuel/intervals";
 import { joinDetails } from "@/lib/text/joinDetails";
-import { computeImprovement, type Efficiency, getEfficiencyUnit } from "@/lib/units/efficiency";
+import {
+  computeImprovement,
+  type Efficiency,
+  getEfficiencyUnit,
+  MIN_NOTABLE_CHANGE,
+} from "@/lib/units/efficiency";
 
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import type { FuelFormState } from "./useFuelForm";
 import { useLocalization } from "./useLocalization";
 import { useSettings } from "./useSettings";
-
-/** A smaller difference from the average would be shown as 0%. */
-const MIN_NOTABLE_CHANGE = 0.005;
 
 /** Describes the efficiency that the fill-up in the form would have once saved. */
 export function useFuelPreview({ form, vehicle, tank, stored, parseAmount }: FuelFormState) {

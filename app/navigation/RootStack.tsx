@@ -1,6 +1,7 @@
 import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { ReportsScreen } from "@/app/analytics/ReportsScreen";
 import { DocumentDetailScreen } from "@/app/documents/DocumentDetailScreen";
 import { DocumentFormScreen } from "@/app/documents/DocumentFormScreen";
 import { VaultScreen } from "@/app/documents/VaultScreen";
@@ -44,6 +45,7 @@ export const RootStack = createNativeStackNavigator({
         Reminders: RemindersScreen,
         Vault: VaultScreen,
         DocumentDetail: DocumentDetailScreen,
+        Reports: ReportsScreen,
         Settings: SettingsScreen,
         Units: UnitsScreen,
         PaymentMethods: PaymentMethodsScreen,

@@ -28,6 +28,8 @@ export function createDateFormatter(languageTag: string) {
     formatTime: createFormat({ hour: "numeric", minute: "2-digit" }),
     formatMonth: createFormat({ month: "long" }),
     formatShortMonth: createFormat({ month: "short" }),
+    formatYear: createFormat({ year: "numeric" }),
+    formatShortMonthAndYear: createFormat({ month: "short", year: "numeric" }),
     formatMonthAndYear: createFormat({ month: "long", year: "numeric" }),
   };
 }

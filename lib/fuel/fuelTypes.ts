@@ -1,4 +1,5 @@
 import type { AmountUnit, CngUnit } from "@/lib/units/units";
+import type { Translate } from "@/locales";
 
 export const FUEL_TYPES = [
   "petrol",
@@ -67,6 +68,15 @@ export function listAcceptedFuels(vehicle: FuelSystem): DispensedFuel[] {
   return listTanks(vehicle).flatMap(({ tank }) =>
     DISPENSED_FUELS.filter((fuel) => getTank(fuel) === tank),
   );
+}
+
+/** Such as "Petrol + LPG". */
+export function describeFuels(
+  { fuelType, secondFuelType }: FuelSystem,
+  translate: Translate,
+): string {
+  const fuels = secondFuelType ? [fuelType, secondFuelType] : [fuelType];
+  return fuels.map((fuel) => translate(`fuel.types.${fuel}`)).join(" + ");
 }
 
 export const SECOND_FUEL_OPTIONS: Record<FuelType, readonly DispensedFuel[]> = {

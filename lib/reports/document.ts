@@ -43,6 +43,8 @@ function buildStyleSheet({ width, height, margin }: PageLayout): Html {
     small, footer { color: ${onSurfaceVariant}; font-size: 8.5pt; }
     footer { margin-top: 14pt; break-before: avoid; }
     .brand { flex: none; text-align: center; font-size: 13pt; font-weight: 800; line-height: 1.1; }
+    section + section { break-before: page; }
+    .columns { display: flex; align-items: flex-start; gap: 20pt; margin-top: 10pt; }
     .text { overflow-wrap: anywhere; }
     .short, .number { white-space: nowrap; }
     .number { text-align: right; }

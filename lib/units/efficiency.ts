@@ -52,6 +52,9 @@ export function convertEfficiency(
   return CONVERTERS[unit](distanceKm / amount);
 }
 
+/** A smaller relative change would be shown as 0%. */
+export const MIN_NOTABLE_CHANGE = 0.005;
+
 export function isLowerBetter(unit: EfficiencyUnit): boolean {
   return unit === "lPer100Km" || unit === "kWhPer100Km";
 }

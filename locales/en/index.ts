@@ -1,3 +1,4 @@
+import analytics from "./analytics.json";
 import common from "./common.json";
 import documents from "./documents.json";
 import expenses from "./expenses.json";
@@ -14,6 +15,7 @@ import units from "./units.json";
 import vehicles from "./vehicles.json";
 
 export const en = {
+  analytics,
   common,
   documents,
   expenses,

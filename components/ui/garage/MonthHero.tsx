@@ -2,12 +2,11 @@ import { View } from "react-native";
 
 import { Column, HeroCard, HeroDivider, Row, StatRow, Text } from "@/components/ui/primitives";
 import { radii } from "@/constants/theme";
-import type { MonthlyCosts } from "@/db/costs";
 import type { MonthSummary } from "@/db/garage";
 import { useLocalization } from "@/hooks/useLocalization";
 import { defineStyles } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useToday";
-import { sumAllCosts, sumRunningCosts } from "@/lib/costs/costs";
+import { type MonthlyCosts, sumAllCosts, sumRunningCosts } from "@/lib/costs/costs";
 import { NO_VALUE } from "@/lib/format/numberFormatter";
 
 const BAR_WIDTH = 11;

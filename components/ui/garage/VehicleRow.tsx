@@ -5,7 +5,7 @@ import { VehicleTile } from "@/components/ui/vehicles/VehicleLogo";
 import type { GarageVehicle } from "@/db/garage";
 import { useLocalization } from "@/hooks/useLocalization";
 import { NO_VALUE } from "@/lib/format/numberFormatter";
-import { listTanks } from "@/lib/fuel/fuelTypes";
+import { describeFuels, listTanks } from "@/lib/fuel/fuelTypes";
 import { joinDetails } from "@/lib/text/joinDetails";
 
 interface VehicleRowProps {
@@ -16,16 +16,16 @@ interface VehicleRowProps {
 
 export function VehicleRow({ vehicle, onPress, children }: VehicleRowProps) {
   const { translate, formatter } = useLocalization();
-  const { lastEfficiency, fuelType, secondFuelType } = vehicle;
+  const { lastEfficiency } = vehicle;
   const [{ amountUnit }] = listTanks(vehicle);
-  const fuels = (secondFuelType ? [fuelType, secondFuelType] : [fuelType]).map((fuel) =>
-    translate(`fuel.types.${fuel}`),
-  );
   return (
     <ListRow
       leading={<VehicleTile vehicle={vehicle} />}
       title={vehicle.name}
-      subtitle={joinDetails(formatter.formatDistance(vehicle.odometerKm), fuels.join(" + "))}
+      subtitle={joinDetails(
+        formatter.formatDistance(vehicle.odometerKm),
+        describeFuels(vehicle, translate),
+      )}
       trailing={
         <RowValue
           value={lastEfficiency ? formatter.formatEfficiencyValue(lastEfficiency) : NO_VALUE}

@@ -5,15 +5,18 @@ import { Icon } from "@/components/ui/primitives";
 import { radii, shadows, typography } from "@/constants/theme";
 import { defineStyles, useTheme } from "@/hooks/useTheme";
 
-/** Toasts appear below the header, so its buttons stay usable. */
-const HEADER_CLEARANCE = 60;
+/** Toasts appear above the tab bar or the main button, which stay usable. */
+const FOOTER_CLEARANCE = 84;
+const DURATION_MS = 3000;
 
 export function ToastHost() {
   const styles = useStyles();
   return (
     <Toaster
       theme={useTheme().scheme}
-      offset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+      position="bottom-center"
+      duration={DURATION_MS}
+      offset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
       visibleToasts={1}
       icons={{
         success: <Icon name="check-circle" color="brand" />,

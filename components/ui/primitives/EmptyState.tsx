@@ -60,7 +60,7 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.full,
     borderColor: colors.controlBackground,
   },
-  screen: { width: 192, height: 192, borderWidth: 16 },
+  screen: { marginTop: spacing.xxl, width: 192, height: 192, borderWidth: 16 },
   section: { width: 88, height: 88, borderWidth: 8 },
   text: { paddingHorizontal: spacing.lg },
 }));

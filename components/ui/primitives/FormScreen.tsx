@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useRef } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
-import { useAction } from "@/hooks/useAction";
-import { useServices } from "@/hooks/useAppInstance";
+import { useInlineAction } from "@/hooks/useAction";
 import { useDialog } from "@/hooks/useDialog";
 import { useLocalization } from "@/hooks/useLocalization";
-import { describeError, UserFacingError } from "@/lib/errors";
 
 import { Button } from "./Button";
 import { showSuccessToast } from "./feedback";
@@ -52,11 +50,9 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>) {
   const navigation = useNavigation();
   const { translate } = useLocalization();
-  const { logError } = useServices();
   const { requestConfirmation } = useDialog();
-  const { runAction } = useAction();
+  const { runAction, failureCause } = useInlineAction();
   const { isDirty, errors } = useFormState({ control: form.control });
-  const [failureCause, setFailureCause] = useState<string | null>(null);
   const isFinishedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -81,14 +77,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   async function saveOutput(output: Output) {
     // The button can still be pressed while the screen animates away.
     if (isFinishedRef.current) return;
-    setFailureCause(null);
-    try {
-      const successMessage = await onSubmit(output);
-      if (successMessage !== null) finishForm(successMessage);
-    } catch (error) {
-      if (!(error instanceof UserFacingError)) logError(error);
-      setFailureCause(describeError(error, translate));
-    }
+    const successMessage = await onSubmit(output);
+    if (successMessage !== null) finishForm(successMessage);
   }
 
   async function deleteRecord({

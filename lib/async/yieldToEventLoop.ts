@@ -1,0 +1,4 @@
+/** Lets touches, rendering and intercom audio run between the slices of a long task. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
