@@ -1,14 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import type { FuelDraft } from "@/commands/fuelDraft";
+import type { Database } from "@/db/database";
 import { getFuelEntry } from "@/db/fuelEntries";
 import { findStationUnitPrice, getFuelSuggestion, type StationChoice } from "@/db/fuelSuggestions";
 import type { FuelEntry } from "@/db/schema/fuel";
 import type { Vehicle } from "@/db/schema/vehicles";
 import { getVehicle } from "@/db/vehicles";
-import { toLocalDateTime } from "@/lib/dates/localDate";
+import { type LocalDateTime, toLocalDateTime } from "@/lib/dates/localDate";
 import { type CostField, createCostCalculator } from "@/lib/fuel/costFields";
+import { listFieldsBySource, markEntered } from "@/lib/fuel/fieldSources";
 import {
   createFuelFormSchema,
   type FuelEntryInput,
@@ -22,20 +25,29 @@ import { useAppInstance } from "./useAppInstance";
 import { useSnapshotQuery } from "./useDatabaseQuery";
 import { useLocalization } from "./useLocalization";
 
-/** An entry to edit, or a new one for a vehicle, optionally at a given station. */
-export type FuelFormTarget = { entryId: string } | { vehicleId: string; station?: StationChoice };
+/** An entry to edit, a draft to restore, or a new entry for a vehicle, optionally at a station. */
+export type FuelFormTarget =
+  { entryId: string } | { draft: FuelDraft } | { vehicleId: string; station?: StationChoice };
 
 export interface FuelFormSnapshot {
   vehicle: Vehicle;
   stored: FuelEntry | null;
   values: FuelFormValues;
+  /** Unsaved changes to `values`, from a restored draft. */
+  draftValues?: FuelFormValues;
 }
 
-export function useFuelFormSnapshot(target: FuelFormTarget) {
+export function useFuelFormSnapshot(formTarget: FuelFormTarget) {
   const { codecs } = useLocalization();
   const { clock } = useAppInstance().services;
 
-  return useSnapshotQuery(["fuelFormSnapshot", target], (database): FuelFormSnapshot => {
+  function readSnapshot(database: Database, target: FuelFormTarget): FuelFormSnapshot {
+    if ("draft" in target) {
+      const { entryId, values: draftValues } = target.draft;
+      const { vehicleId } = draftValues;
+      const original = readSnapshot(database, entryId ? { entryId } : { vehicleId });
+      return { ...original, vehicle: getVehicle(database, vehicleId), draftValues };
+    }
     if ("entryId" in target) {
       const stored = getFuelEntry(database, target.entryId);
       const vehicle = getVehicle(database, stored.vehicleId);
@@ -54,21 +66,30 @@ export function useFuelFormSnapshot(target: FuelFormTarget) {
       },
     );
     return { vehicle, stored: null, values };
-  });
+  }
+
+  return useSnapshotQuery(["fuelFormSnapshot", formTarget], (database) =>
+    readSnapshot(database, formTarget),
+  );
 }
 
 export type FuelFormState = ReturnType<typeof useFuelForm>;
 
 /** The state of the fuel form, and the edits that change several fields at once. */
-export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFormSnapshot) {
+export function useFuelForm({
+  vehicle: initialVehicle,
+  stored,
+  values,
+  draftValues,
+}: FuelFormSnapshot) {
   const localization = useLocalization();
   const { database } = useAppInstance();
   const [vehicle, setVehicle] = useState(initialVehicle);
-  // Suggestions replace the price only until the user has determined it.
-  const isPriceSuggestedRef = useRef(stored === null);
 
   const form = useForm<FuelFormValues, unknown, FuelEntryInput>({
     defaultValues: values,
+    values: draftValues,
+    resetOptions: { keepDefaultValues: true },
     resolver: (currentValues, ...resolverArgs) => {
       const amountUnit = getAmountUnit(currentValues.fuelType, vehicle.cngUnit);
       const schema = createFuelFormSchema(localization, {
@@ -79,7 +100,16 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
       return zodResolver(schema)(currentValues, ...resolverArgs);
     },
   });
-  const fuelType = useWatch({ control: form.control, name: "fuelType" });
+  const [fuelType, fieldSources, costFieldOrder] = useWatch({
+    control: form.control,
+    name: ["fuelType", "fieldSources", "costFieldOrder"],
+  });
+  const scannedFields = listFieldsBySource({ fieldSources, costFieldOrder }, "scanned");
+  // Suggestions replace the price only until the user or a receipt has determined it.
+  const isPriceSuggested = listFieldsBySource(
+    { fieldSources, costFieldOrder },
+    "suggested",
+  ).includes("unitPrice");
   const tank = findTank(vehicle, fuelType) ?? listTanks(vehicle)[0];
   const calculator = createCostCalculator(localization, tank.amountUnit, stored);
 
@@ -88,10 +118,18 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
   }
 
   function editCostField(field: CostField, text: string) {
-    const texts = calculator.editField(form.getValues(), field, text);
-    if (field === "unitPrice" || texts.costFieldOrder[2] === "unitPrice")
-      isPriceSuggestedRef.current = false;
-    updateValues(texts);
+    updateValues({
+      ...calculator.editField(form.getValues(), field, text),
+      fieldSources: markEntered(fieldSources, [field]),
+    });
+  }
+
+  function editDate(date: LocalDateTime) {
+    updateValues({ date, fieldSources: markEntered(fieldSources, ["date"]) });
+  }
+
+  function confirmScannedFields() {
+    updateValues({ fieldSources: markEntered(fieldSources, scannedFields) });
   }
 
   /** Switches the vehicle or fuel. A new entry takes that tank's suggestions. */
@@ -107,8 +145,7 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
     updateValues({
       vehicleId: nextVehicle.id,
       ...(stored ? { fuelType: suggestion.fuelType } : suggestion),
-      ...(isPriceSuggestedRef.current &&
-        nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
+      ...(isPriceSuggested && nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }
 
@@ -118,7 +155,7 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
       stationName: station?.stationName ?? null,
       stationId: station?.stationId ?? null,
       ...(unitPrice !== null &&
-        isPriceSuggestedRef.current &&
+        isPriceSuggested &&
         calculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }
@@ -131,9 +168,14 @@ export function useFuelForm({ vehicle: initialVehicle, stored, values }: FuelFor
     vehicle,
     tank,
     stored,
+    calculator,
+    scannedFields,
+    isRestored: draftValues !== undefined,
     parseAmount,
     updateValues,
     editCostField,
+    editDate,
+    confirmScannedFields,
     selectTank,
     selectStation,
   };

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 
+import { runWithFuelDraft } from "@/commands/fuelDraft";
 import { deleteFuelEntry } from "@/commands/fuelEntries";
 import { CostFields } from "@/components/ui/fuel/CostFields";
 import { PaymentMethodField } from "@/components/ui/fuel/PaymentMethodField";
@@ -19,7 +20,9 @@ import {
   SegmentedControl,
   SwitchRow,
 } from "@/components/ui/primitives";
+import { ReceiptScanner } from "@/components/ui/receipts/ReceiptScanner";
 import { VehicleChip } from "@/components/ui/vehicles/VehicleSelect";
+import { useServices } from "@/hooks/useAppInstance";
 import { useCommand } from "@/hooks/useCommand";
 import {
   type FuelFormSnapshot,
@@ -30,6 +33,7 @@ import {
 import { useFuelPreview } from "@/hooks/useFuelPreview";
 import { useFuelSubmit } from "@/hooks/useFuelSubmit";
 import { useLocalization } from "@/hooks/useLocalization";
+import { type DraftGuard, DraftGuardContext } from "@/hooks/usePhotos";
 import { listAcceptedFuels } from "@/lib/fuel/fuelTypes";
 import { joinDetails } from "@/lib/text/joinDetails";
 
@@ -43,6 +47,7 @@ export function FuelFormScreen({ route }: StaticScreenProps<FuelFormTarget>) {
 
 function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
   const { translate } = useLocalization();
+  const services = useServices();
   const state = useFuelForm(snapshot);
   const preview = useFuelPreview(state);
   const submitEntry = useFuelSubmit(state);
@@ -64,6 +69,8 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
     value: fuelType,
     onChange: (value: typeof fuelType) => selectTank(vehicle, value),
   };
+  const runWithDraft: DraftGuard = (task) =>
+    runWithFuelDraft(services, { entryId: stored?.id ?? null, values: form.getValues() }, task);
 
   return (
     <FormScreen
@@ -92,10 +99,14 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
           mode="datetime"
           label={translate("common.date")}
           value={date}
-          onChange={(value) => updateValues({ date: value })}
+          status={state.scannedFields.includes("date") ? translate("receipts.scanned") : undefined}
+          onChange={state.editDate}
         />
       </ChipRow>
       {vehicle.secondFuelType && <SegmentedControl {...fuelSelect} />}
+      <DraftGuardContext value={runWithDraft}>
+        <ReceiptScanner state={state} />
+      </DraftGuardContext>
       <OdometerField
         autoFocus={!stored}
         control={control}
@@ -140,11 +151,13 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
           <ChipSelect {...fuelSelect} />
         </Section>
       )}
-      <PhotoField
-        label={translate("fuel.form.receipt")}
-        value={receipt}
-        onChange={(value) => updateValues({ receipt: value })}
-      />
+      <DraftGuardContext value={runWithDraft}>
+        <PhotoField
+          label={translate("fuel.form.receipt")}
+          value={receipt}
+          onChange={(value) => updateValues({ receipt: value })}
+        />
+      </DraftGuardContext>
       <FormTextField
         multiline
         control={control}

@@ -58,6 +58,7 @@ export function createBrowserPhotoPicker(fileStore: FileStore, scenario: Scenari
       const file = await pickIntoCache(fileStore, "image/*");
       return file ? { status: "picked", uri: file.uri } : { status: "cancelled" };
     },
+    takePendingPhotoUri: async () => null,
   };
 }
 

@@ -14,6 +14,7 @@ import { type PhotoInput, toPhotoInput } from "@/lib/photos/photoInput";
 import type { AmountUnit } from "@/lib/units/units";
 
 import { type CostFieldOrder, type CostTexts, createCostCalculator } from "./costFields";
+import { createFieldSources, type FieldSources, listFieldsBySource } from "./fieldSources";
 import { DISPENSED_FUELS, type DispensedFuel } from "./fuelTypes";
 
 /** What a new fill-up takes over from the previous one. */
@@ -94,9 +95,14 @@ export function createFuelFormSchema(
       stationId: z.string().nullable(),
       notes: fields.createOptionalText(MAX_NOTE_LENGTH),
       receipt: z.custom<PhotoInput | null>(),
-      ocrConfirmed: z.boolean(),
+      fieldSources: z.custom<FieldSources>(),
+      hasScan: z.boolean(),
     })
-    .transform(({ costFieldOrder, ...input }): FuelEntryInput => input);
+    .transform(({ costFieldOrder, fieldSources, hasScan, ...input }): FuelEntryInput => ({
+      ...input,
+      ocrConfirmed:
+        hasScan && listFieldsBySource({ fieldSources, costFieldOrder }, "scanned").length === 0,
+    }));
 }
 
 export function getNewFuelFormValues(
@@ -115,7 +121,8 @@ export function getNewFuelFormValues(
     missedPrevious: false,
     notes: "",
     receipt: null,
-    ocrConfirmed: false,
+    fieldSources: createFieldSources("suggested"),
+    hasScan: false,
   };
 }
 
@@ -134,5 +141,7 @@ export function getStoredFuelFormValues(
     costFieldOrder: ["amount", "totalMilli", "unitPrice"],
     notes: stored.notes ?? "",
     receipt: toPhotoInput(stored.receiptPath),
+    fieldSources: createFieldSources("entered"),
+    hasScan: stored.ocrConfirmed,
   };
 }

@@ -33,4 +33,12 @@ export const devicePhotoPicker: PhotoPicker = {
     const asset = assets?.[0];
     return asset ? { status: "picked", uri: await downscalePhoto(asset) } : { status: "cancelled" };
   },
+
+  async takePendingPhotoUri() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && "code" in result)
+      throw new Error(`Pending photo failed with ${result.code}: ${result.message}`);
+    const asset = result?.assets?.[0];
+    return asset ? downscalePhoto(asset) : null;
+  },
 };

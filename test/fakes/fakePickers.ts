@@ -11,6 +11,7 @@ export function createFakePhotoPicker(fileStore: FileStore): PhotoPicker {
       await fileStore.writeFile(uri, Uint8Array.of(photoCount));
       return { status: "picked", uri };
     },
+    takePendingPhotoUri: async () => null,
   };
 }
 

@@ -7,7 +7,8 @@ import type { CostField } from "@/lib/fuel/costFields";
 import { exceedsCapacity } from "@/lib/fuel/plausibility";
 
 /** Amount, price and total, of which any two give the third. */
-export function CostFields({ state: { form, tank, editCostField } }: { state: FuelFormState }) {
+export function CostFields({ state }: { state: FuelFormState }) {
+  const { form, tank, scannedFields, editCostField } = state;
   const { translate, formatter, codecs } = useLocalization();
   const { control } = form;
   const [amountText, [, , calculatedField]] = useWatch({
@@ -17,8 +18,15 @@ export function CostFields({ state: { form, tank, editCostField } }: { state: Fu
   const amount = codecs.getAmountCodec(tank.amountUnit).parseText(amountText);
   const amountUnitLabel = formatter.getAmountUnitLabel(tank.amountUnit);
 
+  function getStatusProps(name: CostField) {
+    if (scannedFields.includes(name))
+      return { status: translate("receipts.scanned"), variant: "highlighted" } as const;
+    if (name === calculatedField)
+      return { status: translate("fuel.form.calculated"), variant: "muted" } as const;
+    return null;
+  }
+
   function renderField(name: CostField, unit: string) {
-    const isCalculated = name === calculatedField;
     return (
       <FormTextField
         control={control}
@@ -26,8 +34,7 @@ export function CostFields({ state: { form, tank, editCostField } }: { state: Fu
         kind="number"
         label={translate(`fuel.form.${name}`)}
         unit={unit}
-        status={isCalculated ? translate("fuel.form.calculated") : undefined}
-        variant={isCalculated ? "muted" : "outlined"}
+        {...getStatusProps(name)}
         onChangeText={(text) => editCostField(name, text)}
         style={{ flex: 1 }}
       />
