@@ -66,6 +66,10 @@ describe("costs", () => {
     expect(parseRows(rows)).toMatchObject({ total: null, amount: null, unitPrice: null });
   });
 
+  test("does not take the price for the total of one litre", () => {
+    expect(parseRows("1 L | Rate 311.00 | Volume 9.65 L").amount).toBe(9.65);
+  });
+
   test("does not take a bottle's size for the amount", () => {
     expect(parseRows("Cola 1.5L 2.49 | Screenwash 5L 6.99 | Total 9.48").amount).toBeNull();
   });

@@ -8,7 +8,7 @@ import { findBestSupported } from "./support";
 import { findVerifiedCosts } from "./verifiedCosts";
 
 const MAX_TEXT_LENGTH = 100_000;
-const MIN_DATE_SUPPORT = 0.6;
+const MIN_DATE_SUPPORT = 0.7;
 /** More than one row can give, since no arithmetic checks a date. */
 const CERTAIN_DATE_SUPPORT = 1.3;
 

@@ -6,7 +6,7 @@ import type { ReceiptCosts } from "./receiptFields";
 
 const CENT = 0.01;
 const EXACT_PRODUCT_SCORE = 1.5;
-const MIN_INEXACT_SUPPORT = 0.5;
+const MIN_LEGIBLE_SUPPORT = 0.5;
 
 type Combination = Record<CostRole, CostCandidate>;
 
@@ -45,24 +45,32 @@ function hasPumpDecimals({ amount, unitPrice }: Combination): boolean {
   return unitPrice.decimalCount === 3 && (amount.decimalCount === 2 || hasGallonDecimals);
 }
 
+/** Noise is recognized as small whole numbers, which often multiply by coincidence. */
+function isIllegibleInteger({ decimalCount, support }: CostCandidate): boolean {
+  return decimalCount === 0 && support < MIN_LEGIBLE_SUPPORT;
+}
+
 /** Rejects shop lines such as "2 x 1.50 3.00", and numbers that multiply by coincidence. */
 function isFuelSale(combination: Combination): boolean {
   const { amount, unitPrice, total } = combination;
-  if (amount.value === 1 || unitPrice.value === 1 || amount.value === unitPrice.value)
-    return Math.min(amount.evidence, unitPrice.evidence) >= EVIDENCE.labelled;
-  if (amount.decimalCount === 0)
-    return amount.evidence >= EVIDENCE.labelled && unitPrice.evidence >= EVIDENCE.indirect;
-
-  if (unitPrice.decimalCount === 0 && unitPrice.evidence < EVIDENCE.indirect) return false;
-  if (total.decimalCount === 0 && amount.evidence === EVIDENCE.none) return false;
+  const candidates = [amount, unitPrice, total];
+  if (candidates.some(isIllegibleInteger)) return false;
+  // With a repeated value, one printed number could be filling two roles.
+  if (new Set(candidates.map(({ value }) => value)).size < candidates.length)
+    return candidates.every(({ evidence }) => evidence >= EVIDENCE.labelled);
+  if (
+    amount.decimalCount === 0 &&
+    (amount.evidence < EVIDENCE.labelled || total.evidence < EVIDENCE.weak)
+  )
+    return false;
+  if (candidates.some(({ decimalCount }) => decimalCount === 0))
+    return Math.min(amount.evidence, unitPrice.evidence) >= EVIDENCE.weak;
 
   const evidence = amount.evidence + unitPrice.evidence;
-  if (!isExactProduct(combination)) {
-    const isLegible =
-      Math.min(amount.support, unitPrice.support, total.support) >= MIN_INEXACT_SUPPORT;
-    return isLegible && evidence >= EVIDENCE.indirect && total.evidence > EVIDENCE.none;
-  }
-  return evidence > EVIDENCE.none || Boolean(amount.unit) || hasPumpDecimals(combination);
+  if (isExactProduct(combination))
+    return evidence >= EVIDENCE.weak || Boolean(amount.unit) || hasPumpDecimals(combination);
+  const isLegible = candidates.every(({ support }) => support >= MIN_LEGIBLE_SUPPORT);
+  return isLegible && evidence >= EVIDENCE.indirect && total.evidence >= EVIDENCE.weak;
 }
 
 function scoreCombination(combination: Combination): number {

@@ -10,6 +10,7 @@ import { readReceiptImage } from "../receipts/readReceiptImage";
 export const inspectReceipt: Inspector = async (filePath, { locale }) => {
   const context = { locale, today: toLocalDate(new Date()) };
   const content = await readFile(filePath);
+  if (content.length === 0) throw new Error(`${filePath} is empty`);
   return /\.txt$/i.test(filePath)
     ? parseReceiptText(content.toString(), context)
     : readReceiptImage(content, context);

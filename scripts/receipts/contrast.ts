@@ -2,7 +2,7 @@ import type { RecognitionPass } from "@/lib/receipts/recognizeReceipt";
 
 // The Android module's Contrast.kt performs the same arithmetic. Change both together.
 
-interface GreyImage {
+export interface GreyImage {
   pixels: Uint8Array;
   width: number;
   height: number;
@@ -35,9 +35,9 @@ function createBrightnessTable({ pixels, width, height }: GreyImage) {
 }
 
 /** Each pixel relative to its surroundings, which removes shadows and darkens faded print. */
-export function normalizeContrast(image: GreyImage, pass: RecognitionPass): Uint8Array {
+export function normalizeContrast(image: GreyImage, pass: RecognitionPass): GreyImage {
   const { getMean } = createBrightnessTable(image);
-  return image.pixels.map((_, index) => {
+  const pixels = image.pixels.map((_, index) => {
     const x = index % image.width;
     const y = Math.floor(index / image.width);
     const ratio =
@@ -45,4 +45,5 @@ export function normalizeContrast(image: GreyImage, pass: RecognitionPass): Uint
     const level = (ratio - pass.blackRatio) / (pass.whiteRatio - pass.blackRatio);
     return Math.min(Math.max(level, 0), 1) * 255;
   });
+  return { ...image, pixels };
 }

@@ -8,12 +8,13 @@ import { type RecognitionPass, recognizeReceipt } from "@/lib/receipts/recognize
 import type { RecognizedLine } from "@/lib/receipts/rows";
 
 import { normalizeContrast } from "./contrast";
+import { deskewImage } from "./deskew";
 
 /** The file that the Android module bundles. */
 const TRAINED_DATA_PATH =
   require.resolve("@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz");
 
-/** Orients, scales and normalizes `image` as the Android module does. Resolves to a PGM file. */
+/** Orients, scales, normalizes and levels `image` as the Android module does. Resolves to a PGM file. */
 async function prepareImage(image: Buffer, pass: RecognitionPass): Promise<Buffer> {
   const { autoOrient: size } = await sharp(image).metadata();
   const scale = Math.sqrt(pass.pixelCount / size.width / size.height);
@@ -27,8 +28,9 @@ async function prepareImage(image: Buffer, pass: RecognitionPass): Promise<Buffe
     .extractChannel("green")
     .raw()
     .toBuffer();
-  const header = Buffer.from(`P5\n${width} ${height}\n255\n`);
-  return Buffer.concat([header, normalizeContrast({ pixels, width, height }, pass)]);
+  const prepared = deskewImage(normalizeContrast({ pixels, width, height }, pass));
+  const header = Buffer.from(`P5\n${prepared.width} ${prepared.height}\n255\n`);
+  return Buffer.concat([header, prepared.pixels]);
 }
 
 async function recognizeLines(

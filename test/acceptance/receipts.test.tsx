@@ -95,7 +95,7 @@ test("editing a field removes only its mark", async () => {
 
   await fillFields({ Amount: "41" });
 
-  expect(screen.queryByText("Amount · scanned")).toBeNull();
+  expect(screen.queryByText("Amount · scanned", { includeHiddenElements: true })).toBeNull();
   expect(screen.getByText("2 fields scanned")).toBeOnTheScreen();
 });
 
