@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from "@/lib/dates/localDate";
+import { type LocalDate, toInstant, toLocalDate } from "@/lib/dates/localDate";
 
 import type { ReceiptContext, ReceiptRow } from "./receiptFields";
 import { DATE_LABEL, EXPIRY_LABEL, MONTH_NAMES } from "./vocabulary";
@@ -42,7 +42,7 @@ function toValidDate([year, month, day]: DateParts, latestDate: LocalDate): Loca
   const date = `${year.length === 2 ? `20${toTwoDigits(year)}` : year.replace(/^28/, "20")}-${toTwoDigits(month)}-${toTwoDigits(day)}`;
   const isInRange = year.length > 1 && date >= EARLIEST_DATE && date <= latestDate;
   // An impossible day or month overflows into another date.
-  return isInRange && addDays(date, 0) === date ? date : null;
+  return isInRange && toLocalDate(toInstant(date)) === date ? date : null;
 }
 
 /** For each date in `text`, its possible interpretations, the most likely first. */

@@ -125,6 +125,12 @@ describe("date", () => {
   });
 });
 
+test("never throws on recognition noise", () => {
+  const noise = fc.string({ unit: fc.constantFrom(..."0123456789./-,: \nlgx@$"), size: "large" });
+
+  fc.assert(fc.property(noise, (text) => expect(() => parseRows(text)).not.toThrow()));
+});
+
 test("refuses text beyond the length limit", () => {
   expect(() => parseRows("1".repeat(100_001))).toThrow("the limit is 100000");
 });

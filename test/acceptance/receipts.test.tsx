@@ -124,7 +124,7 @@ test.each([
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
   expect(screen.getByText("Couldn't read receipt")).toBeOnTheScreen();
-  expect(screen.getByLabelText("View photo 1")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "View photo 1" })).toBeOnTheScreen();
 });
 
 test("a cancelled scan discards what it had read", async () => {
@@ -149,7 +149,7 @@ test("the draft and its photo return after the app is killed behind the camera",
   await restartApp(context);
 
   expect(await screen.findByLabelText("Odometer")).toHaveDisplayValue("10500");
-  expect(screen.getByLabelText("View photo 1")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "View photo 1" })).toBeOnTheScreen();
 });
 
 test("closing a restored draft asks before discarding it", async () => {
