@@ -63,10 +63,7 @@ export function useFuelSubmit({ form, tank, stored }: FuelFormState) {
   return async (input: FuelEntryInput): Promise<boolean> => {
     const isOdometerAccepted = await reviewOdometer(
       { ...input, id: stored?.id, tank: tank.tank },
-      {
-        storedKm: stored?.odometerKm,
-        onConflict: (message) => form.setError("odometerKm", { message }, { shouldFocus: true }),
-      },
+      { stored, form },
     );
     const reviewedInput = isOdometerAccepted ? await reviewUnitPrice(input) : null;
     if (reviewedInput) await saveEntry({ ...reviewedInput, id: stored?.id });

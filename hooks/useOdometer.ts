@@ -28,11 +28,9 @@ export function useManualReadings(vehicleId: string) {
 
 interface ReviewOptions {
   /** The record before the edit. Its accepted reading needs no second confirmation. */
-  storedKm?: number | null;
-  onConflict?: (message: string) => void;
   stored?: { odometerKm: number | null; needsReview: boolean } | null;
   /** Receives the message of a conflict at its odometer field. */
-  form?: {
+  form: {
     setError(
       name: "odometerKm",
       error: { message: string },
@@ -50,10 +48,7 @@ export function useOdometerReview() {
   const { requestConfirmation } = useDialog();
   const formatReading = (odometerKm: number) => formatter.formatDistance(odometerKm, 0, 1);
 
-  return async (
-    record: OptionalReading,
-    { stored, storedKm, form, onConflict }: ReviewOptions,
-  ): Promise<boolean> => {
+  return async (record: OptionalReading, { stored, form }: ReviewOptions): Promise<boolean> => {
     if (record.odometerKm === null) return true;
     const candidate = { ...record, odometerKm: record.odometerKm };
     const conflict = findOdometerConflict(database, candidate);
@@ -64,13 +59,11 @@ export function useOdometerReview() {
         date: formatter.formatDate(date),
         odometer: formatReading(odometerKm),
       });
-      onConflict?.(message);
-      form?.setError("odometerKm", { message }, { shouldFocus: true });
+      form.setError("odometerKm", { message }, { shouldFocus: true });
       return false;
     }
     if (candidate.odometerKm === stored?.odometerKm && !stored.needsReview) return true;
 
-    if (candidate.odometerKm === storedKm) return true;
     const { name, startOdometerKm } = getVehicle(database, candidate.vehicleId);
     const odometer = formatReading(candidate.odometerKm);
     const cancelLabel = translate("odometer.correct");

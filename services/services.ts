@@ -8,6 +8,7 @@ import type { KeyValueStore } from "./keyValueStore";
 import type { Notifier } from "./notifier";
 import type { PdfPrinter } from "./pdfPrinter";
 import type { PhotoPicker } from "./photoPicker";
+import type { ReceiptReader } from "./receiptReader";
 import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
 
@@ -21,6 +22,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   notifier: Notifier;
   pdfPrinter: PdfPrinter;
+  receiptReader: ReceiptReader;
   sharing: Sharing;
   speech: Speech;
   clock: Clock;

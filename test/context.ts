@@ -11,6 +11,7 @@ import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeNotifier } from "./fakes/fakeNotifier";
 import { createFakePdfPrinter } from "./fakes/fakePdfPrinter";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
+import { createFakeReceiptReader } from "./fakes/fakeReceiptReader";
 import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
 import { createMemoryFileStore } from "./fakes/memoryFileStore";
@@ -67,6 +68,7 @@ export async function createTestContext(options: TestOptions = {}) {
     filePicker: createFakeFilePicker(fileStore),
     photoPicker: createFakePhotoPicker(fileStore),
     pdfPrinter: createFakePdfPrinter(fileStore),
+    receiptReader: createFakeReceiptReader(),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
     notifier: createFakeNotifier(clock),

@@ -6,6 +6,7 @@ import { VehicleRow } from "@/components/ui/garage/VehicleRow";
 import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primitives";
 import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
 import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
+import { useFuelDraftRecovery } from "@/hooks/useFuelDraftRecovery";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useGarage } from "@/hooks/useVehicles";
 
@@ -14,6 +15,7 @@ import { Shortcuts } from "./Shortcuts";
 import { VaultRow } from "./VaultRow";
 
 export function GarageScreen() {
+  useFuelDraftRecovery();
   const navigation = useNavigation();
   const { translate } = useLocalization();
   const title = translate("garage.title");

@@ -19,6 +19,7 @@ import { createBrowserNotifier } from "./notifier";
 import { withPrintDialog } from "./printing";
 import { getScenario, getUrlParameter } from "./scenario";
 import { browserSpeech } from "./speech";
+import { sampleReceiptReader } from "../sample/receipts";
 import { seedScenario } from "../sample/seedScenario";
 
 const nativeViews: NativeViews = {
@@ -49,6 +50,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     notifier: createBrowserNotifier(scenario),
     pdfPrinter: createFakePdfPrinter(fileStore),
     sharing: withPrintDialog(createBrowserSharing(fileStore), fileStore),
+    receiptReader: sampleReceiptReader,
     speech: browserSpeech,
     clock: { getNow: () => new Date() },
     locale: getBrowserLocale(),

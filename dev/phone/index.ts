@@ -4,6 +4,12 @@ import type { Services } from "@/services/services";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
-const services: Services = { ...createDeviceServices(), appVersion: "development" };
+import { sampleReceiptReader } from "../sample/receipts";
+
+const services: Services = {
+  ...createDeviceServices(),
+  receiptReader: sampleReceiptReader,
+  appVersion: "development",
+};
 
 registerRootComponent(() => createElement(App, { services, nativeViews: deviceViews }));

@@ -35,13 +35,13 @@ function buildStyleSheet({ width, height, margin }: PageLayout): Html {
     h3 { margin: 14pt 0 4pt; font-size: 10.5pt; color: ${brand}; break-after: avoid; }
     p { margin: 2pt 0; overflow-wrap: anywhere; }
     table { width: 100%; border-collapse: collapse; }
-    th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid ${outline}; text-align: left; vertical-align: top; }
+    th, td { padding: 3pt 6pt; border-bottom: 0.5pt solid ${outline}; text-align: left; vertical-align: top; }
     th { color: ${onSurfaceVariant}; font-size: 8pt; text-transform: uppercase; }
     thead { break-after: avoid; }
     tr, figure, .stats { break-inside: avoid; }
     figure { margin: 6pt 0; }
-    small, footer { color: ${onSurfaceVariant}; font-size: 8.5pt; }
-    footer { margin-top: 14pt; break-before: avoid; }
+    small { color: ${onSurfaceVariant}; font-size: 8.5pt; }
+    .total { break-before: avoid; }
     .brand { flex: none; text-align: center; font-size: 13pt; font-weight: 800; line-height: 1.1; }
     section + section { break-before: page; }
     .columns { display: flex; align-items: flex-start; gap: 20pt; margin-top: 10pt; }
@@ -49,7 +49,7 @@ function buildStyleSheet({ width, height, margin }: PageLayout): Html {
     .short, .number { white-space: nowrap; }
     .number { text-align: right; }
     .total td { border-top: 1pt solid ${onSurface}; border-bottom: 0; font-weight: 700; }
-    .stats { display: flex; flex-wrap: wrap; gap: 8pt; margin: 12pt 0 6pt; }
+    .stats { display: flex; flex-wrap: wrap; gap: 8pt; margin: 6pt 0; }
     .stats div { flex: 1 1 auto; padding: 9pt 12pt; border-radius: 8pt; background: ${controlBackground}; }
     .stats b { display: block; font-size: 14pt; }
   `);
@@ -76,8 +76,8 @@ export function renderDocument(
           <div><h1>${title}</h1><p>${subject} · ${periodText}</p></div>
           <div class="brand">${BRAND_MARK}<br />${texts.appName}</div>
         </header>
+        <p class="number"><small>${texts.footer}</small></p>
         ${body}
-        <footer>${texts.footer}</footer>
       </body>
     </html>`.markup;
 }

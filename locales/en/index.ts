@@ -7,6 +7,7 @@ import garage from "./garage.json";
 import odometer from "./odometer.json";
 import periods from "./periods.json";
 import photos from "./photos.json";
+import receipts from "./receipts.json";
 import reminders from "./reminders.json";
 import reports from "./reports.json";
 import service from "./service.json";
@@ -26,6 +27,7 @@ export const en = {
   photos,
   reminders,
   reports,
+  receipts,
   service,
   settings,
   units,

@@ -7,8 +7,9 @@ import { DISTANCE_UNITS, VOLUME_UNITS } from "@/lib/units/units";
 import { createLocale } from "@/test/context";
 
 import type { InspectOptions, Inspector } from "./inspector";
+import { inspectReceipt } from "./receipt";
 
-const INSPECTORS: Record<string, Inspector> = {};
+const INSPECTORS: Record<string, Inspector> = { receipt: inspectReceipt };
 
 const USAGE = `Usage: npm run -s inspect -- ${Object.keys(INSPECTORS).join("|")} FILE... [--locale TAG] [--distance-unit ${DISTANCE_UNITS.join("|")}] [--volume-unit ${VOLUME_UNITS.join("|")}]`;
 

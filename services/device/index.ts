@@ -15,6 +15,7 @@ import { deviceFilePicker } from "./filePicker";
 import { deviceFileStore } from "./fileStore";
 import { devicePdfPrinter } from "./pdfPrinter";
 import { devicePhotoPicker } from "./photoPicker";
+import { deviceReceiptReader } from "./receiptReader";
 
 export function createDeviceServices(): Services {
   const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     photoPicker: devicePhotoPicker,
     notifier: deviceNotifier,
     pdfPrinter: devicePdfPrinter,
+    receiptReader: deviceReceiptReader,
     sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
     speech: deviceSpeech,
     clock: { getNow: () => new Date() },
