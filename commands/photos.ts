@@ -9,6 +9,10 @@ export const PHOTO_DIRECTORY = "photos";
 
 type PhotoContext = Pick<CommandContext, "database" | "fileStore" | "generateId" | "logError">;
 
+export function createPhotoPath({ generateId }: PhotoContext): string {
+  return `${PHOTO_DIRECTORY}/${generateId()}.jpg`;
+}
+
 /** A file that cannot be deleted does not fail the command: the next start-up removes it. */
 export async function deletePhotos(
   { fileStore, logError }: PhotoContext,
@@ -35,14 +39,14 @@ export async function writeWithPhotos(
   { photos, previousPaths }: PhotoChange,
   writeRows: (paths: string[]) => undefined,
 ): Promise<void> {
-  const { database, fileStore, generateId } = context;
+  const { database, fileStore } = context;
   const paths: string[] = [];
   const createdPaths: string[] = [];
   try {
     for (const photo of photos) {
       if (photo?.kind === "stored") paths.push(photo.path);
       if (photo?.kind === "picked") {
-        const path = `${PHOTO_DIRECTORY}/${generateId()}.jpg`;
+        const path = createPhotoPath(context);
         paths.push(path);
         createdPaths.push(path);
         await fileStore.copyFile(photo.uri, fileStore.getDocumentUri(path));
@@ -59,7 +63,7 @@ export async function writeWithPhotos(
   );
 }
 
-/** Removes the files left by a process that died during a write. Run it before any other write. */
+/** Removes the files that no row names. It must not overlap with `writeWithPhotos`. */
 export async function deleteOrphanedPhotos(context: PhotoContext): Promise<void> {
   const { database, fileStore } = context;
   const fileNames = await fileStore.listFiles(fileStore.getDocumentUri(PHOTO_DIRECTORY));

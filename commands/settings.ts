@@ -1,5 +1,8 @@
+import { pendingSettings } from "@/db/schema/backup";
 import { getDefaultSettings, type Settings, settingsSchema } from "@/lib/settings/settings";
 import type { Services } from "@/services/services";
+
+import type { CommandContext } from "./context";
 
 const SETTINGS_KEY = "settings";
 
@@ -27,4 +30,15 @@ export function saveSettings(
   settings: Settings,
 ): Promise<void> {
   return keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
+}
+
+/** Stores the settings that a committed restore left in the database. */
+export async function applyPendingSettings({
+  database,
+  keyValueStore,
+}: Pick<CommandContext, "database" | "keyValueStore">): Promise<void> {
+  const pending = database.select().from(pendingSettings).get();
+  if (!pending) return;
+  await keyValueStore.setItem(SETTINGS_KEY, pending.json);
+  database.delete(pendingSettings).run();
 }

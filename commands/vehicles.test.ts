@@ -1,5 +1,5 @@
 import { getFuelEntry } from "@/db/fuelEntries";
-import { countVehicleRecords } from "@/db/vehicleRecords";
+import { countVehicleRecords } from "@/db/recordCounts";
 import { createTestContext } from "@/test/context";
 import { addFillUp, addVehicle, createPickedPhoto, listStoredPhotos } from "@/test/records";
 

@@ -1,4 +1,4 @@
-import { and, count, eq, gte, isNotNull, or, sql } from "drizzle-orm";
+import { and, eq, gte, isNotNull, or, sql } from "drizzle-orm";
 
 import { ALL_TIME, type Period } from "@/lib/dates/period";
 import { estimateConsumption } from "@/lib/fuel/estimate";
@@ -9,6 +9,7 @@ import type { Efficiency } from "@/lib/units/efficiency";
 import type { Database } from "./database";
 import { matchScope, selectTotal } from "./filters";
 import { type Chain, matchChain, NEWEST_FIRST, OLDEST_FIRST } from "./fuelChain";
+import { countRows } from "./rows";
 import { fuelEntries } from "./schema/fuel";
 
 function matchTankInPeriod(vehicleId: string, { tank }: VehicleTank, period: Period) {
@@ -79,11 +80,7 @@ export function findAverageEfficiency(
 /** The median kilometres per stored unit over the closed intervals of `chain`. */
 export function findMedianKmPerAmount(database: Database, chain: Chain): number | null {
   const isClosed = and(matchChain(chain), isNotNull(fuelEntries.intervalKm));
-  const intervalCount = database
-    .select({ value: count() })
-    .from(fuelEntries)
-    .where(isClosed)
-    .get()?.value;
+  const intervalCount = countRows(database, fuelEntries, isClosed);
   if (!intervalCount) return null;
 
   const ratio = sql<number>`${fuelEntries.intervalKm} / ${fuelEntries.intervalAmount}`;

@@ -1,4 +1,4 @@
-import { count, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { attachMonthTotals } from "@/lib/dates/monthTotals";
 
@@ -6,7 +6,7 @@ import { sumCategory } from "./costs";
 import type { Database } from "./database";
 import { matchScope, type Scope } from "./filters";
 import { type Chain, matchChain, NEWEST_FIRST, refreshIntervals } from "./fuelChain";
-import { type Page, requireRow } from "./rows";
+import { countRows, type Page, requireRow } from "./rows";
 import { fuelEntries, type FuelEntry } from "./schema/fuel";
 
 export function getFuelEntry(database: Database, id: string): FuelEntry {
@@ -30,19 +30,11 @@ export function listFuelEntries(database: Database, vehicleId: string, page: Pag
 }
 
 export function countFuelEntries(database: Database, scope: Scope): number {
-  return (
-    database
-      .select({ value: count() })
-      .from(fuelEntries)
-      .where(matchScope(fuelEntries, scope))
-      .get()?.value ?? 0
-  );
+  return countRows(database, fuelEntries, matchScope(fuelEntries, scope));
 }
 
 export function countChainEntries(database: Database, chain: Chain): number {
-  return (
-    database.select({ value: count() }).from(fuelEntries).where(matchChain(chain)).get()?.value ?? 0
-  );
+  return countRows(database, fuelEntries, matchChain(chain));
 }
 
 export function insertFuelEntry(database: Database, entry: typeof fuelEntries.$inferInsert): void {

@@ -1,4 +1,4 @@
-import { count, eq, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { LocalDate } from "@/lib/dates/localDate";
 import type { ExpenseReportData } from "@/lib/reports/expenseReport";
@@ -10,19 +10,19 @@ import { matchScope, type Scope, selectTotal } from "./filters";
 import { OLDEST_FIRST } from "./fuelChain";
 import { getCurrentOdometerKm } from "./odometer";
 import { listReminders } from "./reminders";
+import { countRows } from "./rows";
 import { fuelEntries, paymentMethods } from "./schema/fuel";
 import { expenses, serviceRecords } from "./schema/service";
 import { type Vehicle, vehicles } from "./schema/vehicles";
 import { listHistoryRecords } from "./serviceHistory";
 
 export function countReportRecords(database: Database, scope: Scope) {
-  const countRows = (table: typeof fuelEntries | typeof serviceRecords | typeof expenses) =>
-    database.select({ value: count() }).from(table).where(matchScope(table, scope)).get()?.value ??
-    0;
+  const countInScope = (table: typeof fuelEntries | typeof serviceRecords | typeof expenses) =>
+    countRows(database, table, matchScope(table, scope));
   return {
-    fuelEntries: countRows(fuelEntries),
-    services: countRows(serviceRecords),
-    expenses: countRows(expenses),
+    fuelEntries: countInScope(fuelEntries),
+    services: countInScope(serviceRecords),
+    expenses: countInScope(expenses),
   };
 }
 

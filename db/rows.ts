@@ -1,4 +1,4 @@
-import { getTableColumns, type Placeholder, sql } from "drizzle-orm";
+import { count, getTableColumns, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { Database } from "./database";
@@ -13,6 +13,10 @@ export interface Page {
 export function requireRow<Row>(row: Row | undefined, tableName: string, id: string): Row {
   if (row === undefined) throw new Error(`No row in ${tableName} has id ${id}`);
   return row;
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ value: count() }).from(table).where(condition).get()?.value ?? 0;
 }
 
 /** Inserts `row`, or updates the row that has its id. */

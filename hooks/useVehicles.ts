@@ -1,8 +1,8 @@
 import { findLastUsedVehicleId } from "@/db/fuelSuggestions";
 import { getMonthSummary, listGarageVehicles } from "@/db/garage";
 import { findFirstReadingKm } from "@/db/odometer";
+import { countRecords, countVehicleRecords } from "@/db/recordCounts";
 import { listReminders } from "@/db/reminders";
-import { countVehicleRecords } from "@/db/vehicleRecords";
 import { getVehicle, listVehicles } from "@/db/vehicles";
 import { getVehicleSummary } from "@/db/vehicleSummary";
 
@@ -21,6 +21,10 @@ export function useGarage() {
     reminders: listReminders(database, today),
     lastUsedVehicleId: findLastUsedVehicleId(database),
   }));
+}
+
+export function useRecordCounts() {
+  return useDatabaseQuery(["recordCounts"], countRecords);
 }
 
 export function useVehicleSummary(vehicleId: string) {

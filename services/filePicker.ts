@@ -1,5 +1,5 @@
 export interface PickedFile {
-  /** Readable through the FileStore. */
+  /** A copy in the cache directory, which the caller may delete. */
   uri: string;
   name: string;
   sizeBytes: number;

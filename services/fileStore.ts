@@ -6,7 +6,14 @@ export interface FileStore {
   getCacheUri(path: string): string;
   /** The `source` with which an image view shows the file at `uri`. */
   getImageSource(uri: string): { uri: string };
+  getFreeBytes(): number;
+  /** Null when the file does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** The range must lie within the file. */
+  readRange(uri: string, offset: number, length: number): Promise<Uint8Array>;
+  /** The file must exist. */
+  appendBytes(uri: string, bytes: Uint8Array): Promise<void>;
   /** Text is written as UTF-8. */
   writeFile(uri: string, content: string | Uint8Array): Promise<void>;
   copyFile(sourceUri: string, targetUri: string): Promise<void>;

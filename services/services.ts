@@ -2,6 +2,7 @@ import type { Database } from "@/db/database";
 import type { DeviceLocale } from "@/lib/settings/unitSettings";
 
 import type { Clock } from "./clock";
+import type { DatabaseFiles } from "./databaseFiles";
 import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
 import type { KeyValueStore } from "./keyValueStore";
@@ -16,6 +17,7 @@ import type { Speech } from "./speech";
 export interface Services {
   /** Resolves to the app's single migrated connection. After a failure it can be called again. */
   openDatabase(): Promise<Database>;
+  databaseFiles: DatabaseFiles;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
   filePicker: FilePicker;

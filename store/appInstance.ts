@@ -1,7 +1,7 @@
 import { QueryCache, QueryClient } from "@tanstack/react-query";
 
-import { deleteOrphanedPhotos } from "@/commands/photos";
 import { loadSettings } from "@/commands/settings";
+import { finishInterruptedWrites } from "@/commands/startup";
 import type { Database } from "@/db/database";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
@@ -30,7 +30,7 @@ export async function startAppInstance(
   nativeViews: NativeViews,
 ): Promise<AppInstance> {
   const database = await services.openDatabase();
-  await deleteOrphanedPhotos({ ...services, database }).catch(services.logError);
+  await finishInterruptedWrites({ ...services, database });
   return {
     services,
     nativeViews,

@@ -16,6 +16,7 @@ import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
 import { createMemoryFileStore } from "./fakes/memoryFileStore";
 import { createMemoryKeyValueStore } from "./fakes/memoryKeyValueStore";
+import { createSqlJsDatabaseFiles } from "./fakes/sqlJsDatabaseFiles";
 
 const TEST_SETTINGS = {
   distanceUnit: "km",
@@ -63,6 +64,7 @@ export async function createTestContext(options: TestOptions = {}) {
     ...createTestLocalization(options),
     database,
     openDatabase: async () => database,
+    databaseFiles: createSqlJsDatabaseFiles(fileStore),
     keyValueStore: createMemoryKeyValueStore(),
     fileStore,
     filePicker: createFakeFilePicker(fileStore),

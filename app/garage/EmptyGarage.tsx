@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { Button, EmptyState, ScrollContent } from "@/components/ui/primitives";
+import { Button, EmptyState, ScrollContent, TextButton } from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useSettings } from "@/hooks/useSettings";
 
@@ -21,6 +21,10 @@ export function EmptyGarage() {
         <Button
           label={translate("vehicles.add")}
           onPress={() => navigation.navigate("VehicleForm", {})}
+        />
+        <TextButton
+          label={translate("backup.restore.title")}
+          onPress={() => navigation.navigate("Restore")}
         />
       </EmptyState>
       <VaultRow />

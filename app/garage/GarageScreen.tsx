@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { BackupSuggestion } from "@/components/ui/backup/BackupSuggestion";
 import { MonthHero } from "@/components/ui/garage/MonthHero";
 import { VehicleList } from "@/components/ui/garage/VehicleList";
 import { VehicleRow } from "@/components/ui/garage/VehicleRow";
@@ -57,6 +58,7 @@ export function GarageScreen() {
                   ) : (
                     <Shortcuts vehicleId={lastUsedVehicleId} />
                   )}
+                  <BackupSuggestion vehicles={vehicles} />
                 </>
               }
               renderVehicle={(vehicle) => {

@@ -2,6 +2,8 @@ import type { StaticParamList } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ReportsScreen } from "@/app/analytics/ReportsScreen";
+import { BackupScreen } from "@/app/backup/BackupScreen";
+import { RestoreScreen } from "@/app/backup/RestoreScreen";
 import { DocumentDetailScreen } from "@/app/documents/DocumentDetailScreen";
 import { DocumentFormScreen } from "@/app/documents/DocumentFormScreen";
 import { VaultScreen } from "@/app/documents/VaultScreen";
@@ -49,6 +51,8 @@ export const RootStack = createNativeStackNavigator({
         Settings: SettingsScreen,
         Units: UnitsScreen,
         PaymentMethods: PaymentMethodsScreen,
+        Backup: BackupScreen,
+        Restore: RestoreScreen,
         About: AboutScreen,
       },
     },

@@ -15,8 +15,9 @@ import { joinDetails } from "@/lib/text/joinDetails";
 
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const { translate } = useLocalization();
-  const { distanceUnit, volumeUnit, efficiencyFormat, currency, appearance } = useSettings();
+  const { translate, formatter } = useLocalization();
+  const { distanceUnit, volumeUnit, efficiencyFormat, currency, appearance, lastBackupDate } =
+    useSettings();
   const updateSettings = useUpdateSettings();
   const { data: paymentMethods = [] } = usePaymentMethods();
   const unitNames = [distanceUnit, volumeUnit, efficiencyFormat].map((unit) =>
@@ -61,6 +62,26 @@ export function SettingsScreen() {
             title={translate("settings.about.title")}
             subtitle={translate("settings.about.summary")}
             onPress={() => navigation.navigate("About")}
+          />
+        </Section>
+        <Section title={translate("backup.section")}>
+          <ListRow
+            icon="content-save-outline"
+            tone="brand"
+            title={translate("backup.title")}
+            subtitle={
+              lastBackupDate
+                ? translate("backup.lastOn", { date: formatter.formatDate(lastBackupDate) })
+                : translate("backup.never")
+            }
+            onPress={() => navigation.navigate("Backup")}
+          />
+          <ListRow
+            icon="backup-restore"
+            tone="brand"
+            title={translate("backup.restore.title")}
+            subtitle={translate("backup.restore.summary")}
+            onPress={() => navigation.navigate("Restore")}
           />
         </Section>
       </ScrollContent>

@@ -2,6 +2,7 @@ import { App } from "@/app/App";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
 import { createFakePdfPrinter } from "@/test/fakes/fakePdfPrinter";
+import { createSqlJsDatabaseFiles } from "@/test/fakes/sqlJsDatabaseFiles";
 import { randomUUID } from "expo-crypto";
 import { clear, createStore, del, get, set } from "idb-keyval";
 import type { ComponentType } from "react";
@@ -39,6 +40,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
       if (scenario === "broken") throw new Error("unable to open database file");
       return database;
     },
+    databaseFiles: createSqlJsDatabaseFiles(fileStore),
     keyValueStore: {
       getItem: async (key) => (await get<string>(key, storage)) ?? null,
       setItem: (key, value) => set(key, value, storage),

@@ -1,6 +1,7 @@
 import { addDefaultPaymentMethods } from "@/commands/paymentMethods";
 import { saveSettings } from "@/commands/settings";
 import type { Database } from "@/db/database";
+import { addDays, toLocalDate } from "@/lib/dates/localDate";
 import { createLocalization } from "@/lib/format/localization";
 import { getDefaultSettings } from "@/lib/settings/settings";
 import { createI18n } from "@/locales";
@@ -19,7 +20,13 @@ export async function seedScenario(
 ): Promise<void> {
   if (scenario === "empty" || scenario === "broken") return;
 
-  const settings = { ...getDefaultSettings(services.locale), hasCompletedFirstRun: true };
+  const lastBackupDate =
+    scenario === "fleet" ? null : addDays(toLocalDate(services.clock.getNow()), -12);
+  const settings = {
+    ...getDefaultSettings(services.locale),
+    hasCompletedFirstRun: true,
+    lastBackupDate,
+  };
   const context = {
     ...services,
     ...createLocalization(services.locale, settings, createI18n().t),

@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   volumeUnit: z.enum(VOLUME_UNITS),
   efficiencyFormat: z.enum(EFFICIENCY_FORMATS),
   currency: z.string().regex(/^[A-Z]{3}$/),
+  lastBackupDate: z.iso.date().nullable().default(null),
+  backupDismissedDate: z.iso.date().nullable().default(null),
   appearance: z.enum(APPEARANCES).default("system"),
   hasCompletedFirstRun: z.boolean().default(false),
 });

@@ -1,4 +1,5 @@
 import analytics from "./analytics.json";
+import backup from "./backup.json";
 import common from "./common.json";
 import documents from "./documents.json";
 import expenses from "./expenses.json";
@@ -17,6 +18,7 @@ import vehicles from "./vehicles.json";
 
 export const en = {
   analytics,
+  backup,
   common,
   documents,
   expenses,

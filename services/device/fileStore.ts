@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, type FileHandle, FileMode, Paths } from "expo-file-system";
 
 import type { FileStore } from "../fileStore";
 
@@ -6,6 +6,19 @@ function prepareTarget(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function withFileHandle<Result>(
+  uri: string,
+  mode: FileMode,
+  operation: (handle: FileHandle) => Result,
+): Result {
+  const handle = new File(uri).open(mode);
+  try {
+    return operation(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 function listDirectory(directory: Directory): string[] {
@@ -23,6 +36,22 @@ export const deviceFileStore: FileStore = {
   getCacheUri: (path) => Paths.join(Paths.cache, path),
   getImageSource: (uri) => ({ uri }),
   readBytes: (uri) => new File(uri).bytes(),
+
+  getFreeBytes: () => Paths.availableDiskSpace,
+
+  async getFileSize(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+
+  readRange: async (uri, offset, length) =>
+    withFileHandle(uri, FileMode.ReadOnly, (handle) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
+
+  appendBytes: async (uri, bytes) =>
+    withFileHandle(uri, FileMode.Append, (handle) => handle.writeBytes(bytes)),
 
   async writeFile(uri, content) {
     const file = prepareTarget(uri);

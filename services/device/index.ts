@@ -5,6 +5,7 @@ import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
+import { deviceDatabaseFiles } from "./databaseFiles";
 import { deviceNotifier } from "./notifier";
 import { deviceSpeech } from "./speech";
 import type { NativeViews } from "../nativeViews";
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
   const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
   return {
     openDatabase: openDeviceDatabase,
+    databaseFiles: deviceDatabaseFiles,
     keyValueStore: AsyncStorage,
     fileStore: deviceFileStore,
     filePicker: deviceFilePicker,

@@ -10,6 +10,19 @@ export function createMemoryFileStore(
     getCacheUri: (path) => `memory://cache/${path}`,
     getImageSource: (uri) => ({ uri }),
 
+    getFreeBytes: () => Infinity,
+    getFileSize: async (uri) => files.get(uri)?.length ?? null,
+    readRange: async (uri, offset, length) =>
+      (await fileStore.readBytes(uri)).subarray(offset, offset + length),
+
+    async appendBytes(uri, bytes) {
+      const existing = await fileStore.readBytes(uri);
+      const joined = new Uint8Array(existing.length + bytes.length);
+      joined.set(existing);
+      joined.set(bytes, existing.length);
+      await fileStore.writeFile(uri, joined);
+    },
+
     async readBytes(uri) {
       const bytes = files.get(uri);
       if (!bytes) throw new Error(`No file at ${uri}`);

@@ -17,6 +17,8 @@ interface SqlJsConnection extends SqliteConnection {
   /** The database file. Must not be called inside a transaction. */
   exportBytes(): Uint8Array;
   closeSync(): void;
+  /** The file's name in the file system that all sql.js connections share. */
+  sqlitePath: string;
 }
 
 interface ConnectionOptions {
@@ -69,5 +71,6 @@ export async function openSqlJsConnection({
       return exportedBytes;
     },
     closeSync: () => sqlite.close(),
+    sqlitePath: Reflect.get(sqlite, "filename"),
   };
 }

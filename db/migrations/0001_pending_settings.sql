@@ -1,0 +1,3 @@
+CREATE TABLE `pending_settings` (
+	`json` text NOT NULL
+);
