@@ -7,7 +7,7 @@ import { findTank } from "@/lib/fuel/fuelTypes";
 
 import type { CommandContext } from "./context";
 import { deletePhotos, writeWithPhotos } from "./photos";
-import { syncReminders } from "./reminderSync";
+import { syncVehicleReminders } from "./reminderSync";
 
 /**
  * Creates a fill-up, or replaces the one with `input.id`, and returns its id.
@@ -41,7 +41,10 @@ export async function saveFuelEntry(
       insertFuelEntry(database, { ...entry, receiptPath });
     },
   );
-  await syncReminders(context);
+  await syncVehicleReminders(context, entry.vehicleId);
+  if (previous && previous.vehicleId !== entry.vehicleId) {
+    await syncVehicleReminders(context, previous.vehicleId);
+  }
   return entry.id;
 }
 
@@ -50,5 +53,5 @@ export async function deleteFuelEntry(context: CommandContext, id: string): Prom
   const entry = getFuelEntry(database, id);
   runTransaction(database, () => removeFuelEntry(database, entry));
   await deletePhotos(context, [entry.receiptPath]);
-  await syncReminders(context);
+  await syncVehicleReminders(context, entry.vehicleId);
 }

@@ -11,6 +11,7 @@ import type { LocalNotification, PendingNotification } from "@/services/notifier
 
 import type { CommandContext } from "./context";
 
+const NOTIFIED_STATES = ["dueSoon", "overdue"] as const;
 const DELIVERY_TIME = "09:00:00";
 /** More simultaneous changes than this, as after an import, are announced in one notification. */
 const MAX_SEPARATE_NOTIFICATION_COUNT = 10;
@@ -136,6 +137,24 @@ async function reconcileNotifications(context: CommandContext): Promise<void> {
  */
 export function syncReminders(context: CommandContext): Promise<void> {
   return reconcileNotifications(context).catch(context.logError);
+}
+
+/** Like `syncReminders`, after a write that changed only the readings of one vehicle. */
+export async function syncVehicleReminders(
+  context: CommandContext,
+  vehicleId: string,
+): Promise<void> {
+  const now = context.clock.getNow();
+  const deliveredIds = listDeliveredNotificationIds(context.database, now.getTime());
+  const isUpToDate = listReminders(context.database, toLocalDate(now), vehicleId).every(
+    (reminder) =>
+      NOTIFIED_STATES.every(
+        (state) =>
+          deliveredIds.has(getNotificationId(reminder, state)) ===
+          (state === reminder.status.state),
+      ),
+  );
+  if (!isUpToDate) await syncReminders(context);
 }
 
 export async function enableNotifications(context: CommandContext): Promise<void> {

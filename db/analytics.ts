@@ -77,14 +77,14 @@ export function listFuelPoints(database: Database, scope: Scope): FuelPoint[] {
     (lastDay - firstDay + 1) / BUCKET_COUNTS[isOneVehicle ? "oneVehicle" : "allVehicles"];
   const bucket =
     isOneVehicle && entryCount <= MAX_POINT_COUNT
-      ? sql`id`
+      ? sql`date, odometer_km`
       : sql`cast((julianday(date) - ${firstDay}) / ${daysPerBucket} as integer)`;
 
   const rows = database.all<Omit<FuelPoint, "amountUnit"> & { cngUnit: CngUnit }>(sql`
     select tank, iif(tank = 'cng', (select cng_unit from vehicles where id = vehicle_id), 'kg') as cngUnit,
       min(date) as firstDate, max(date) as lastDate, total(amount) as amount, total(total_milli) as totalMilli,
       total(interval_km) as intervalKm, total(interval_amount) as intervalAmount
-    ${inScope} group by ${bucket}, tank, cngUnit order by firstDate, min(odometer_km)
+    ${inScope} group by ${bucket}, tank, cngUnit order by firstDate
   `);
   return rows.map(({ cngUnit, ...point }) => ({
     ...point,

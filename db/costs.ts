@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { and, type SQL, sql } from "drizzle-orm";
 
 import {
   buildCosts,
@@ -7,10 +7,10 @@ import {
   type Costs,
   type MonthlyCosts,
 } from "@/lib/costs/costs";
-import { listMonths } from "@/lib/dates/period";
+import { listMonths, type Period } from "@/lib/dates/period";
 
 import type { Database } from "./database";
-import { matchScope, type Scope, selectMonth, selectTotal } from "./filters";
+import { matchScope, matchVehicle, type Scope, selectTotal } from "./filters";
 import { fuelEntries } from "./schema/fuel";
 import { expenses, parts, serviceRecords } from "./schema/service";
 
@@ -37,7 +37,18 @@ export function getCosts(database: Database, scope: Scope): Costs {
 
 type Grouping = "month" | "vehicle";
 
-/** Sums `category` by LocalMonth or by vehicle id. Groups without a record are absent. */
+function selectMonthRanges(period: Period): SQL {
+  // Day 32 sorts after every date and time of its month.
+  return sql`
+    select value as group_key, max(value, ${period.start}) as range_start, min(value || '-32', ${period.end}) as range_end
+    from json_each(${JSON.stringify(listMonths(period))})`;
+}
+
+function selectVehicleRanges({ start, end }: Period): SQL {
+  return sql`select id as group_key, ${start} as range_start, ${end} as range_end from vehicles`;
+}
+
+/** Sums `category` by vehicle id, or by LocalMonth over a bounded `scope.period`. */
 export function sumCategory(
   database: Database,
   category: CostCategory,
@@ -45,11 +56,20 @@ export function sumCategory(
   scope: Scope,
 ): Map<string, number> {
   const { from, record, cost } = COST_SOURCES[category];
-  const groupKey = grouping === "month" ? selectMonth(record.date) : record.vehicleId;
+  // One index range per group, which is several times faster than sorting all rows for GROUP BY.
+  const groups =
+    grouping === "month" ? selectMonthRanges(scope.period) : selectVehicleRanges(scope.period);
+  const isOfVehicle =
+    grouping === "month"
+      ? matchVehicle(record.vehicleId, scope.vehicleId)
+      : sql`${record.vehicleId} = group_key`;
+  const isInGroup = and(
+    isOfVehicle,
+    sql`${record.date} >= range_start and ${record.date} < range_end`,
+  );
   return new Map(
     database.values<[string, number]>(sql`
-      select ${groupKey} as group_key, ${selectTotal(cost)} from ${from}
-      where ${matchScope(record, scope)} group by group_key
+      select group_key, (select ${selectTotal(cost)} from ${from} where ${isInGroup}) from (${groups})
     `),
   );
 }

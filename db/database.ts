@@ -41,3 +41,18 @@ export function runTransaction<Result>(
     throw error;
   }
 }
+
+/**
+ * Returns a getter that builds a query once per database. In an interpreter, building a Drizzle
+ * query costs more than running it, so the queries of everyday screens and saves are built once.
+ */
+export function cacheQuery<Query>(
+  buildQuery: (database: Database) => Query,
+): (database: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return (database) => {
+    const query = queries.get(database) ?? buildQuery(database);
+    queries.set(database, query);
+    return query;
+  };
+}

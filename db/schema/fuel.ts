@@ -58,7 +58,14 @@ export const fuelEntries = sqliteTable(
       table.odometerKm,
       table.totalMilli,
     ),
-    index("fuel_entries_date").on(table.date, table.totalMilli),
+    index("fuel_entries_date").on(
+      table.date,
+      table.totalMilli,
+      table.tank,
+      table.amount,
+      table.intervalKm,
+      table.intervalAmount,
+    ),
     index("fuel_entries_odometer").on(table.vehicleId, table.tank, table.odometerKm),
     index("fuel_entries_station_name").on(table.stationName, table.fuelType, table.date),
     index("fuel_entries_receipt")
