@@ -1,0 +1,72 @@
+import type { TalkStatus } from "@/services/intercomTransport";
+
+import type { SessionContext } from "./context";
+import { MAX_TALKER_COUNT } from "./limits";
+import type { BroadcastMessage } from "./mesh";
+import { isWithinTalkerLimit } from "./talkerLimit";
+
+const TRANSMISSION_TIMEOUT_MS = 60_000;
+/** How long the "busy" and "timedOut" statuses last. */
+const STATUS_TIMEOUT_MS = 3000;
+
+interface VoiceTransmitterOptions {
+  broadcastMessage: BroadcastMessage;
+  /** The other members that are talking. */
+  listTalkerIds(): string[];
+}
+
+/** Controls the microphone. Frames leave the phone only in the "talking" status. */
+export function createVoiceTransmitter(
+  { device, self, getNowMs }: SessionContext,
+  { broadcastMessage, listTalkerIds }: VoiceTransmitterOptions,
+) {
+  let status: TalkStatus = "idle";
+  let statusStartMs = 0;
+  let nextFrameIndex = 0;
+
+  function setStatus(nextStatus: TalkStatus): void {
+    if (status === "talking") {
+      device.setTransmissionEnabled(false);
+      broadcastMessage({ type: "burstEnd", nextFrameIndex });
+    }
+    if (nextStatus === "talking") device.setTransmissionEnabled(true);
+    status = nextStatus;
+    statusStartMs = getNowMs();
+  }
+
+  function startTalking(): void {
+    if (status === "talking" || status === "interrupted") return;
+    setStatus(listTalkerIds().length < MAX_TALKER_COUNT ? "talking" : "busy");
+  }
+
+  function stopTalking(): void {
+    if (status === "talking") setStatus("idle");
+  }
+
+  return {
+    startTalking,
+    stopTalking,
+    toggleTalking: () => (status === "talking" ? stopTalking() : startTalking()),
+    getStatus: () => status,
+
+    setInterrupted(isInterrupted: boolean): void {
+      if (isInterrupted) setStatus("interrupted");
+      else if (status === "interrupted") setStatus("idle");
+    },
+
+    handleEncodedFrame(frame: Uint8Array): void {
+      if (status !== "talking") return;
+      broadcastMessage({ type: "voice", frameIndex: nextFrameIndex++, frame });
+    },
+
+    handleTick(): void {
+      const elapsedMs = getNowMs() - statusStartMs;
+      if (status === "talking") {
+        if (elapsedMs >= TRANSMISSION_TIMEOUT_MS) setStatus("timedOut");
+        else if (!isWithinTalkerLimit(self.id, listTalkerIds())) setStatus("busy");
+      } else if (status === "busy" || status === "timedOut") {
+        if (elapsedMs >= STATUS_TIMEOUT_MS) setStatus("idle");
+      }
+    },
+  };
+}
