@@ -13,8 +13,8 @@ export interface RoomMember {
   relayName: string | null;
 }
 
-/** "busy" and "timedOut" briefly report why a transmission was refused or ended. */
-export type TalkStatus = "idle" | "talking" | "busy" | "timedOut" | "interrupted";
+/** "busy", "timedOut" and "captureFailed" briefly report why a transmission was refused or ended. */
+export type TalkStatus = "idle" | "talking" | "busy" | "timedOut" | "captureFailed" | "interrupted";
 
 export interface TourRoom {
   code: string;

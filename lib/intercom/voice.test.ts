@@ -96,6 +96,16 @@ test("a frame that is encoded after the release is not sent", async () => {
   expect(phones[1].listPlayedFrames()).toEqual([]);
 });
 
+test("a transmission ends if the microphone delivers no frames", async () => {
+  const { network, phones } = await createGroup({ phoneCount: 1 });
+  phones[0].transport.startTalking();
+
+  phones[0].device.isTransmitting = false;
+  network.advanceTime(3100);
+
+  expect(getTalkStatus(phones[0])).toBe("captureFailed");
+});
+
 test.each([
   ["on release", ({ transport }) => transport.stopTalking()],
   ["on leaving", ({ transport }) => transport.leaveRoom()],

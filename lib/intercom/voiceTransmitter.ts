@@ -6,7 +6,9 @@ import type { BroadcastMessage } from "./mesh";
 import { isWithinTalkerLimit } from "./talkerLimit";
 
 const TRANSMISSION_TIMEOUT_MS = 60_000;
-/** How long the "busy" and "timedOut" statuses last. */
+const CAPTURE_TIMEOUT_MS = 3000;
+/** These statuses return to "idle" after `STATUS_TIMEOUT_MS`. */
+const TRANSIENT_STATUSES: TalkStatus[] = ["busy", "timedOut", "captureFailed"];
 const STATUS_TIMEOUT_MS = 3000;
 
 interface VoiceTransmitterOptions {
@@ -22,6 +24,7 @@ export function createVoiceTransmitter(
 ) {
   let status: TalkStatus = "idle";
   let statusStartMs = 0;
+  let captureDeadlineMs = 0;
   let nextFrameIndex = 0;
 
   function setStatus(nextStatus: TalkStatus): void {
@@ -36,6 +39,7 @@ export function createVoiceTransmitter(
 
   function startTalking(): void {
     if (status === "talking" || status === "interrupted") return;
+    captureDeadlineMs = getNowMs() + CAPTURE_TIMEOUT_MS;
     setStatus(listTalkerIds().length < MAX_TALKER_COUNT ? "talking" : "busy");
   }
 
@@ -56,6 +60,7 @@ export function createVoiceTransmitter(
 
     handleEncodedFrame(frame: Uint8Array): void {
       if (status !== "talking") return;
+      captureDeadlineMs = getNowMs() + CAPTURE_TIMEOUT_MS;
       broadcastMessage({ type: "voice", frameIndex: nextFrameIndex++, frame });
     },
 
@@ -63,9 +68,10 @@ export function createVoiceTransmitter(
       const elapsedMs = getNowMs() - statusStartMs;
       if (status === "talking") {
         if (elapsedMs >= TRANSMISSION_TIMEOUT_MS) setStatus("timedOut");
+        else if (getNowMs() >= captureDeadlineMs) setStatus("captureFailed");
         else if (!isWithinTalkerLimit(self.id, listTalkerIds())) setStatus("busy");
-      } else if (status === "busy" || status === "timedOut") {
-        if (elapsedMs >= STATUS_TIMEOUT_MS) setStatus("idle");
+      } else if (TRANSIENT_STATUSES.includes(status) && elapsedMs >= STATUS_TIMEOUT_MS) {
+        setStatus("idle");
       }
     },
   };
