@@ -19,6 +19,7 @@ const RIDER_NAMES = [
   "Ninja",
 ];
 const USER_ID = "user";
+const ARRIVAL_DELAY_MS = 3000;
 const SCRIPT_PERIOD_MS = 40_000;
 
 /**
@@ -76,8 +77,11 @@ export function createSimulatedIntercom(fault: string | null): IntercomTransport
       advanceUntil(network, isFormed, JOIN_TIMEOUT_MS);
     }
 
-    for (const { name } of riders) network.setInRange(USER_ID, name, name !== "Vespa");
-    runScript(riders);
+    network.scheduleTask(ARRIVAL_DELAY_MS, () => {
+      // Vespa stays out of direct range, and is therefore relayed.
+      for (const { name } of riders) network.setInRange(USER_ID, name, name !== "Vespa");
+      runScript(riders);
+    });
   }
 
   transport.addListener(() => {

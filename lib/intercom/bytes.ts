@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 
-export const ID_BYTES = 8;
+const ID_BYTES = 8;
 
 export interface RandomSource {
   generateRandomBytes(byteCount: number): Uint8Array;

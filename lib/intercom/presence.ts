@@ -12,7 +12,7 @@ const UNREACHABLE_TIMEOUT_MS = 2500;
 interface PresenceRecord {
   /** The time of the member's last message, or of its addition to the roster. */
   lastSeenMs: number;
-  /** The neighbor that delivered the last message. Null before the first one. */
+  /** The neighbor that delivered the last heartbeat. Null before the first message. */
   relayId: string | null;
   bluetoothNeighborIds: string[];
 }
@@ -49,12 +49,12 @@ export function createPresence({ self, getNowMs }: SessionContext) {
       const record = records.get(memberId);
       if (!record) return;
       record.lastSeenMs = getNowMs();
-      record.relayId = relayId;
+      record.relayId ??= relayId;
     },
 
-    recordNeighborIds(memberId: string, bluetoothNeighborIds: string[]): void {
+    recordHeartbeat(memberId: string, relayId: string, bluetoothNeighborIds: string[]): void {
       const record = records.get(memberId);
-      if (record) record.bluetoothNeighborIds = bluetoothNeighborIds;
+      if (record) Object.assign(record, { relayId, bluetoothNeighborIds });
     },
 
     getNeighborIds(memberId: string): string[] {

@@ -78,7 +78,7 @@ export function createRoom(context: SessionContext, options: RoomOptions) {
         if (senderId === neighborId && isNewerRevision(roster.revision, message.revision)) {
           broadcastMessage({ type: "roster", roster });
         }
-        return presence.recordNeighborIds(senderId, message.bluetoothNeighborIds);
+        return presence.recordHeartbeat(senderId, neighborId, message.bluetoothNeighborIds);
       }
       case "roster":
         return membership.handleRoster(message.roster);

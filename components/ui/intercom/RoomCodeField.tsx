@@ -42,7 +42,7 @@ export function RoomCodeField({ value, onChange }: RoomCodeFieldProps) {
       rootStyle={styles.field}
       renderCell={({ index, symbol, isFocused }) => (
         <View key={index} aria-hidden style={[styles.cell, isFocused && styles.focusedCell]}>
-          <Text variant="title">{symbol}</Text>
+          {symbol ? <Text variant="title">{symbol}</Text> : <View style={styles.placeholder} />}
         </View>
       )}
     />
@@ -60,6 +60,13 @@ const useStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.field,
     borderColor: colors.controlBackground,
     backgroundColor: colors.controlBackground,
+  },
+  placeholder: {
+    width: 8,
+    height: 8,
+    opacity: 0.4,
+    borderRadius: radii.full,
+    backgroundColor: colors.onSurfaceVariant,
   },
   focusedCell: { borderColor: colors.brand },
 }));
