@@ -40,6 +40,7 @@ export function RoomCodeField({ value, onChange }: RoomCodeFieldProps) {
       autoComplete="off"
       onSubmitEditing={Keyboard.dismiss}
       rootStyle={styles.field}
+      textInputStyle={styles.input}
       renderCell={({ index, symbol, isFocused }) => (
         <View key={index} aria-hidden style={[styles.cell, isFocused && styles.focusedCell]}>
           {symbol ? <Text variant="title">{symbol}</Text> : <View style={styles.placeholder} />}
@@ -51,6 +52,8 @@ export function RoomCodeField({ value, onChange }: RoomCodeFieldProps) {
 
 const useStyles = defineStyles(({ colors }) => ({
   field: { gap: spacing.sm },
+  // The input lies over the cells, which draw its digits.
+  input: { color: "transparent" },
   cell: {
     flex: 1,
     minHeight: 60,
