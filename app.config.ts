@@ -38,12 +38,14 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "Brim uses the camera to photograph receipts and documents.",
+        cameraPermission:
+          "Brim uses the camera to photograph receipts and documents, and to scan room QR codes.",
         photosPermission: "Brim attaches the photos you choose to your records.",
       },
     ],
     "./plugins/withoutRemoteNotifications",
     ["expo-notifications", { icon: "./assets/images/notification-icon.png", color: BRAND_COLOR }],
+    "./plugins/withIntercom",
     "./plugins/withoutAndroidBackup",
   ],
 };

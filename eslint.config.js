@@ -79,6 +79,27 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Android stops JavaScript timers with the screen off, so the protocol runs on native ticks.
+    files: ["lib/intercom/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...[
+          "setTimeout",
+          "setInterval",
+          "setImmediate",
+          "requestAnimationFrame",
+          "Date",
+          "performance",
+        ].map((name) => ({ name, message: "Use handleTick and SessionContext.getNowMs." })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        { object: "Math", property: "random", message: "Use IntercomDevice.generateRandomBytes." },
+      ],
+    },
+  },
   { files: ["**/*.test.{ts,tsx}"], rules: { "import/no-restricted-paths": "off" } },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ThemeProvider } from "@/components/ui/global/ThemeProvider";
 import { ToastHost } from "@/components/ui/global/ToastHost";
 import { useAppInstance } from "@/hooks/useAppInstance";
+import { useIntercomAnnouncements } from "@/hooks/useIntercomAnnouncements";
 import { LocalizationContext } from "@/hooks/useLocalization";
 import { useSettings } from "@/hooks/useSettings";
 import { createLocalization } from "@/lib/format/localization";
@@ -25,6 +26,7 @@ export function RunningApp() {
       ),
     [services.locale, distanceUnit, volumeUnit, efficiencyFormat, currency, translate],
   );
+  useIntercomAnnouncements();
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -18,6 +18,7 @@ const lightColors = {
   heroDecoration: "rgba(255, 255, 255, 0.05)",
   heroMuted: "rgba(255, 255, 255, 0.3)",
   highlight: "#F5C518",
+  onHighlight: "#121817",
   warning: "#7A5200",
   warningContainer: "#FFF3D1",
   warningOutline: "#C98A00",

@@ -5,6 +5,8 @@ import type { Clock } from "./clock";
 import type { DatabaseFiles } from "./databaseFiles";
 import type { FilePicker } from "./filePicker";
 import type { FileStore } from "./fileStore";
+import type { IntercomPermissions } from "./intercomPermissions";
+import type { IntercomTransport } from "./intercomTransport";
 import type { KeyValueStore } from "./keyValueStore";
 import type { Notifier } from "./notifier";
 import type { PdfPrinter } from "./pdfPrinter";
@@ -27,6 +29,8 @@ export interface Services {
   receiptReader: ReceiptReader;
   sharing: Sharing;
   speech: Speech;
+  intercom: IntercomTransport;
+  intercomPermissions: IntercomPermissions;
   clock: Clock;
   locale: DeviceLocale;
   appVersion: string;

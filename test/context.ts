@@ -8,15 +8,18 @@ import type { Services } from "@/services/services";
 
 import { openMemoryDatabase } from "./database";
 import { createFakeClock } from "./fakes/fakeClock";
+import { createFakeIntercomPermissions } from "./fakes/fakeIntercomPermissions";
 import { createFakeNotifier } from "./fakes/fakeNotifier";
 import { createFakePdfPrinter } from "./fakes/fakePdfPrinter";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
+import { createFakeRadioNetwork } from "./fakes/fakeRadioNetwork";
 import { createFakeReceiptReader } from "./fakes/fakeReceiptReader";
 import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
 import { createMemoryFileStore } from "./fakes/memoryFileStore";
 import { createMemoryKeyValueStore } from "./fakes/memoryKeyValueStore";
 import { createSqlJsDatabaseFiles } from "./fakes/sqlJsDatabaseFiles";
+import { createPhone } from "./intercom";
 
 const TEST_SETTINGS = {
   distanceUnit: "km",
@@ -75,6 +78,8 @@ export async function createTestContext(options: TestOptions = {}) {
     speech: createFakeSpeech(),
     notifier: createFakeNotifier(clock),
     clock,
+    intercom: createPhone(createFakeRadioNetwork(), "Phone").transport,
+    intercomPermissions: createFakeIntercomPermissions(),
     appVersion: "1.0.0",
     generateId: () => `id-${String(++idCount).padStart(6, "0")}`,
     openSystemSettings: async () => {},

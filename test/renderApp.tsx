@@ -5,11 +5,13 @@ import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
 
 import { FakeDatePicker } from "./fakes/FakeDatePicker";
+import { FakeQrScanner } from "./fakes/FakeQrScanner";
 
 const CONTROL_ROLES = /^(button|radio|checkbox|switch|tab)$/;
 
-const fakeViews: NativeViews = {
+export const fakeViews: NativeViews = {
   DatePicker: FakeDatePicker,
+  QrScanner: FakeQrScanner,
 };
 
 /** Runs pending promises, zero-delay timers and the queries that they start. */

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { RoomBanner } from "@/components/ui/intercom/RoomBanner";
 import { Button, EmptyState, ScrollContent, TextButton } from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useSettings } from "@/hooks/useSettings";
@@ -12,6 +13,7 @@ export function EmptyGarage() {
   const { distanceUnit } = useSettings();
   return (
     <ScrollContent>
+      <RoomBanner />
       <EmptyState
         size="screen"
         icon="car-side"

@@ -4,6 +4,7 @@ import { BackupSuggestion } from "@/components/ui/backup/BackupSuggestion";
 import { MonthHero } from "@/components/ui/garage/MonthHero";
 import { VehicleList } from "@/components/ui/garage/VehicleList";
 import { VehicleRow } from "@/components/ui/garage/VehicleRow";
+import { RoomBanner } from "@/components/ui/intercom/RoomBanner";
 import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primitives";
 import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
 import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
@@ -45,6 +46,7 @@ export function GarageScreen() {
               vehicles={vehicles}
               header={
                 <>
+                  <RoomBanner />
                   <MonthHero summary={month} />
                   {lastUsedVehicleId === null ? (
                     <>

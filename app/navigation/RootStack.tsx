@@ -8,6 +8,7 @@ import { DocumentDetailScreen } from "@/app/documents/DocumentDetailScreen";
 import { DocumentFormScreen } from "@/app/documents/DocumentFormScreen";
 import { VaultScreen } from "@/app/documents/VaultScreen";
 import { FuelFormScreen } from "@/app/fuel/FuelFormScreen";
+import { TourRoomScreen } from "@/app/intercom/TourRoomScreen";
 import { PhotoViewerScreen } from "@/app/photos/PhotoViewerScreen";
 import { ReminderFormScreen } from "@/app/reminders/ReminderFormScreen";
 import { RemindersScreen } from "@/app/reminders/RemindersScreen";
@@ -68,6 +69,7 @@ export const RootStack = createNativeStackNavigator({
         ReminderForm: ReminderFormScreen,
         DocumentForm: DocumentFormScreen,
         PhotoViewer: PhotoViewerScreen,
+        TourRoom: TourRoomScreen,
       },
     },
   },

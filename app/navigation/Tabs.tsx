@@ -2,19 +2,28 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 
 import { AnalyticsScreen } from "@/app/analytics/AnalyticsScreen";
 import { GarageScreen } from "@/app/garage/GarageScreen";
+import { LobbyScreen } from "@/app/intercom/LobbyScreen";
 import { type TabAppearance, TabBar } from "@/components/ui/global/TabBar";
+import { useIsRoomOpen } from "@/hooks/useIntercom";
 import { useLocalization } from "@/hooks/useLocalization";
 
 const TAB_SCREENS = {
   Garage: GarageScreen,
   Analytics: AnalyticsScreen,
+  Intercom: LobbyScreen,
 };
 
 function AppTabBar(props: BottomTabBarProps) {
   const { translate } = useLocalization();
+  const isRoomOpen = useIsRoomOpen();
   const tabs: Record<keyof typeof TAB_SCREENS, TabAppearance> = {
     Garage: { icon: "garage-variant", label: translate("garage.title") },
     Analytics: { icon: "chart-box-outline", label: translate("analytics.title") },
+    Intercom: {
+      icon: "radio-handheld",
+      label: translate("intercom.title"),
+      activity: isRoomOpen ? translate("intercom.roomOpen") : undefined,
+    },
   };
   return <TabBar {...props} tabs={tabs} />;
 }

@@ -1,6 +1,7 @@
 import { App } from "@/app/App";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
+import { createFakeIntercomPermissions } from "@/test/fakes/fakeIntercomPermissions";
 import { createFakePdfPrinter } from "@/test/fakes/fakePdfPrinter";
 import { createSqlJsDatabaseFiles } from "@/test/fakes/sqlJsDatabaseFiles";
 import { randomUUID } from "expo-crypto";
@@ -8,6 +9,7 @@ import { clear, createStore, del, get, set } from "idb-keyval";
 import type { ComponentType } from "react";
 
 import { BrowserDatePicker } from "./BrowserDatePicker";
+import { BrowserQrScanner } from "./BrowserQrScanner";
 import { openBrowserDatabase } from "./database";
 import {
   createBrowserFilePicker,
@@ -20,11 +22,13 @@ import { createBrowserNotifier } from "./notifier";
 import { withPrintDialog } from "./printing";
 import { getScenario, getUrlParameter } from "./scenario";
 import { browserSpeech } from "./speech";
+import { createSimulatedIntercom } from "../sample/intercom";
 import { sampleReceiptReader } from "../sample/receipts";
 import { seedScenario } from "../sample/seedScenario";
 
 const nativeViews: NativeViews = {
   DatePicker: BrowserDatePicker,
+  QrScanner: BrowserQrScanner,
 };
 
 /** Builds the app on browser stand-ins. Each scenario keeps its own data in IndexedDB. */
@@ -54,6 +58,10 @@ export async function createBrowserApp(): Promise<ComponentType> {
     sharing: withPrintDialog(createBrowserSharing(fileStore), fileStore),
     receiptReader: sampleReceiptReader,
     speech: browserSpeech,
+    intercom: createSimulatedIntercom(getUrlParameter("intercom")),
+    intercomPermissions: createFakeIntercomPermissions(
+      scenario === "denied" ? ["nearbyDevices", "microphone", "camera"] : [],
+    ),
     clock: { getNow: () => new Date() },
     locale: getBrowserLocale(),
     appVersion: "development",

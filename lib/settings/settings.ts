@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
   lastBackupDate: z.iso.date().nullable().default(null),
   backupDismissedDate: z.iso.date().nullable().default(null),
   appearance: z.enum(APPEARANCES).default("system"),
+  riderName: z.string().nullable().default(null),
+  talkMode: z.enum(["hold", "toggle"]).default("hold"),
   hasCompletedFirstRun: z.boolean().default(false),
 });
 

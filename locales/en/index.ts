@@ -5,6 +5,7 @@ import documents from "./documents.json";
 import expenses from "./expenses.json";
 import fuel from "./fuel.json";
 import garage from "./garage.json";
+import intercom from "./intercom.json";
 import odometer from "./odometer.json";
 import periods from "./periods.json";
 import photos from "./photos.json";
@@ -24,6 +25,7 @@ export const en = {
   expenses,
   fuel,
   garage,
+  intercom,
   odometer,
   periods,
   photos,

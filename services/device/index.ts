@@ -12,8 +12,10 @@ import type { NativeViews } from "../nativeViews";
 import type { Services } from "../services";
 import { openDeviceDatabase } from "./database";
 import { DeviceDatePicker } from "./DeviceDatePicker";
+import { DeviceQrScanner } from "./DeviceQrScanner";
 import { deviceFilePicker } from "./filePicker";
 import { deviceFileStore } from "./fileStore";
+import { createDeviceIntercom, deviceIntercomPermissions } from "./intercom";
 import { devicePdfPrinter } from "./pdfPrinter";
 import { devicePhotoPicker } from "./photoPicker";
 import { deviceReceiptReader } from "./receiptReader";
@@ -32,6 +34,8 @@ export function createDeviceServices(): Services {
     receiptReader: deviceReceiptReader,
     sharing: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
     speech: deviceSpeech,
+    intercom: createDeviceIntercom(),
+    intercomPermissions: deviceIntercomPermissions,
     clock: { getNow: () => new Date() },
     locale: { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? "." },
     appVersion: Constants.expoConfig?.version ?? "",
@@ -43,4 +47,5 @@ export function createDeviceServices(): Services {
 
 export const deviceViews: NativeViews = {
   DatePicker: DeviceDatePicker,
+  QrScanner: DeviceQrScanner,
 };
