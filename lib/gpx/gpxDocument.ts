@@ -11,6 +11,9 @@ const parser = new XMLParser({
   attributeNamePrefix: "",
   removeNSPrefix: true,
   parseTagValue: false,
+  jPath: false,
+  attributeValueProcessor: (name, value) =>
+    (name === "lat" || name === "lon") && value !== "" ? Number(value) : value,
   // Also enables numeric character references.
   htmlEntities: true,
   isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && REPEATED_TAGS.has(name),
@@ -26,7 +29,7 @@ function defineList<Item extends z.ZodType>(item: Item) {
 }
 
 function defineDegrees(limit: number) {
-  return z.string().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
+  return z.number().min(-limit).max(limit);
 }
 
 const text = z.string().catch("");

@@ -67,7 +67,7 @@ export function readGpxRoute(xml: string, translate: Translate): Route {
     ...geometry,
     name: name?.slice(0, MAX_NAME_LENGTH) ?? null,
     steps: [
-      ...(fileSteps.length > 0 ? fileSteps : deriveTurns(points)),
+      ...(fileSteps.length > 0 ? fileSteps : deriveTurns(points, geometry.points)),
       { offsetM: lengthM, maneuver: "arrive", instruction: null },
     ],
   };

@@ -16,11 +16,14 @@ function classifyTurn(angleDeg: number): Maneuver {
   return isRight ? "slightRight" : "slightLeft";
 }
 
-/** The abrupt changes of direction along `points`. Of several close together, the sharpest counts. */
-export function deriveTurns(points: readonly RoutePoint[]): RouteStep[] {
+/**
+ * The abrupt changes of direction along `points`, of which only `candidates` are examined.
+ * Of several close together, the sharpest counts.
+ */
+export function deriveTurns(points: readonly RoutePoint[], candidates = points): RouteStep[] {
   const lengthM = getLengthM(points);
   const turns: { offsetM: number; angleDeg: number }[] = [];
-  for (const point of points) {
+  for (const point of candidates) {
     const { offsetM } = point;
     if (offsetM < TURN_ARM_M || offsetM > lengthM - TURN_ARM_M) continue;
     const angleDeg = wrapAngleDeg(

@@ -108,6 +108,8 @@ export function SystemMap({
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onPanDrag={() => props.onUserMove?.()}
+      // Apple's map has no event for a pinch.
+      onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && props.onUserMove?.()}
       onRegionChangeComplete={(region) => props.onVisibleAreaChange?.(toVisibleArea(region, width))}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== "marker-press") props.onPress?.(nativeEvent.coordinate);
@@ -132,6 +134,7 @@ export function SystemMap({
       {markers?.map((marker) => (
         <Marker
           key={marker.id}
+          stopPropagation
           coordinate={marker.coordinates}
           accessibilityLabel={marker.accessibilityLabel}
           // Google's map reads `anchor`, and Apple's reads `centerOffset`.

@@ -14,6 +14,13 @@ const TASK_NAME = "trip-recording";
 const FIX_INTERVAL_MS = 1000;
 
 const listeners = new Set<FixListener>();
+let lastTrackingChange = Promise.resolve();
+
+/** Runs changes one at a time: stopping a task that another call has just stopped throws. */
+function queueTrackingChange(applyChange: () => Promise<void>): Promise<void> {
+  lastTrackingChange = lastTrackingChange.then(applyChange, applyChange);
+  return lastTrackingChange;
+}
 
 function toPermissionStatus({
   granted,
@@ -62,25 +69,29 @@ export const deviceLocation: LocationService = {
   },
 
   startTracking: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(TASK_NAME, {
-      accuracy: Location.Accuracy.BestForNavigation,
-      activityType: Location.ActivityType.AutomotiveNavigation,
-      timeInterval: FIX_INTERVAL_MS,
-      distanceInterval: 0,
-      // The native default is true, and iOS does not resume after such a pause.
-      pausesUpdatesAutomatically: false,
-      showsBackgroundLocationIndicator: true,
-      foregroundService: {
-        notificationTitle: title,
-        notificationBody: body,
-        notificationColor: themes.light.colors.brand,
-        killServiceOnDestroy: false,
-      },
-    }),
+    queueTrackingChange(() =>
+      Location.startLocationUpdatesAsync(TASK_NAME, {
+        accuracy: Location.Accuracy.BestForNavigation,
+        activityType: Location.ActivityType.AutomotiveNavigation,
+        timeInterval: FIX_INTERVAL_MS,
+        distanceInterval: 0,
+        // The native default is true, and iOS does not resume after such a pause.
+        pausesUpdatesAutomatically: false,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: {
+          notificationTitle: title,
+          notificationBody: body,
+          notificationColor: themes.light.colors.brand,
+          killServiceOnDestroy: false,
+        },
+      }),
+    ),
 
-  async stopTracking() {
-    if (await isTaskRegisteredAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
-  },
+  stopTracking: () =>
+    queueTrackingChange(async () => {
+      if (await isTaskRegisteredAsync(TASK_NAME))
+        await Location.stopLocationUpdatesAsync(TASK_NAME);
+    }),
 
   subscribeToFixes(listener) {
     listeners.add(listener);
