@@ -5,6 +5,7 @@ import { UserFacingError } from "@/lib/errors";
 import { readGpxRoute } from "@/lib/gpx/readGpxRoute";
 import { writeGpxTrack } from "@/lib/gpx/writeGpxTrack";
 import type { Route } from "@/lib/guidance/route";
+import { buildFileName } from "@/lib/text/fileName";
 import { formatTripTitle } from "@/lib/trips/tripText";
 import type { Translate } from "@/locales";
 import type { PickedFile } from "@/services/filePicker";
@@ -35,12 +36,17 @@ export async function shareTripGpx(
   tripId: string,
 ): Promise<void> {
   const trip = getTrip(database, tripId);
+  const name = formatTripTitle(translate, trip);
   const gpx = writeGpxTrack({
-    name: formatTripTitle(translate, trip),
+    name,
     note: trip.note,
     segments: listTrackSegments(database, tripId),
   });
-  const uri = fileStore.getCacheUri(`exports/brim-trip-${getDatePart(trip.date)}.gpx`);
+  const fileName = buildFileName(
+    [translate("common.appName"), getDatePart(trip.date), name],
+    "gpx",
+  );
+  const uri = fileStore.getCacheUri(`exports/${fileName}`);
   await fileStore.writeFile(uri, gpx);
   await sharing.shareFile(uri, "application/gpx+xml");
 }

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gt, isNotNull, max, type SQL, sql } from "drizzle-orm";
 
-import { getMonthPart } from "@/lib/dates/localDate";
+import { getMonthPart, type LocalDate } from "@/lib/dates/localDate";
 import { ALL_TIME, getMonthSpan } from "@/lib/dates/period";
 import { listTanks } from "@/lib/fuel/fuelTypes";
 import type { ConsumptionRate } from "@/lib/trips/estimate";
@@ -112,6 +112,22 @@ export function getTripTotals(database: Database, filter: TripFilter): TripTotal
       sum(estimated_cost_milli) as estimatedCostMilli
     from ${trips} where ${matchFilter(filter)}
   `);
+}
+
+/** The distance of each day, oldest first, with every trip rounded to a multiple of `precisionKm`. */
+export function listDailyDistances(database: Database, filter: TripFilter, precisionKm: number) {
+  const date = sql<LocalDate>`substr(${trips.date}, 1, 10)`;
+  return database
+    .select({
+      date,
+      tripCount: count(),
+      distanceKm: selectTotal(sql`round(${trips.distanceKm} / ${precisionKm}) * ${precisionKm}`),
+    })
+    .from(trips)
+    .where(matchFilter(filter))
+    .groupBy(date)
+    .orderBy(date)
+    .all();
 }
 
 /** The newest instance of each named trip that was made more than once lately, most frequent first. */

@@ -40,7 +40,8 @@ export interface MapViewProps {
   accessibilityLabel: string;
   /**
    * The camera moves whenever this is a new object, so keep it in state or memoize it.
-   * After `onUserMove`, null leaves the camera where the user put it.
+   * After `onUserMove`, null leaves the camera where the user put it. Before it, null
+   * gives the SVG map nothing to show.
    */
   focus: MapFocus | null;
   /** The heights that a banner and a sheet cover. The focus and the map's controls stay between them. */

@@ -81,8 +81,8 @@ function TripDetail({ trip, segments }: { trip: Trip; segments: TrackPoint[][] }
             { label: translate("vehicles.label"), value: vehicleName },
             { label: translate("trips.form.note"), value: trip.note },
             {
-              label: translate("trips.detail.source"),
-              value: translate(hasTrack ? "trips.detail.recorded" : "trips.detail.manual"),
+              label: translate("trips.detail.route"),
+              value: translate(hasTrack ? "trips.detail.recorded" : "trips.detail.notRecorded"),
             },
           ]}
         />

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 
 import {
   Button,
-  ChipRow,
+  Chip,
   EmptyState,
   IconButton,
   QueryScreen,
@@ -11,20 +10,22 @@ import {
   ScrollContent,
 } from "@/components/ui/primitives";
 import { OpenTripBanner } from "@/components/ui/trips/OpenTripBanner";
-import { PurposeFilter } from "@/components/ui/trips/PurposeSelect";
 import { RegularTrips } from "@/components/ui/trips/RegularTrips";
+import { TripFilters } from "@/components/ui/trips/TripFilters";
 import { TripHero } from "@/components/ui/trips/TripHero";
 import { TripList } from "@/components/ui/trips/TripList";
-import { VehicleChip } from "@/components/ui/vehicles/VehicleSelect";
-import type { TripFilter, TripTotals } from "@/db/trips";
+import type { TripTotals } from "@/db/trips";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useHasOpenTrip } from "@/hooks/useOpenTrip";
+import { type TripSelection, useTripFilter } from "@/hooks/useTripFilter";
 import { useTripOverview } from "@/hooks/useTrips";
-import { ALL_TIME } from "@/lib/dates/period";
+import { describePeriod, type PeriodChoice } from "@/lib/dates/periodChoice";
 import { NO_VALUE } from "@/lib/format/numberFormatter";
+import { joinDetails } from "@/lib/text/joinDetails";
 import { formatDuration } from "@/lib/trips/tripText";
 
-const ALL_TRIPS: TripFilter = { vehicleId: null, purpose: null, period: ALL_TIME };
+const ALL_TRIPS: TripSelection = { vehicleId: null, purpose: null, period: "all" };
+const DEFAULT_PERIOD = "threeMonths";
 
 /** While a trip is open, its banner takes this button's role. */
 function StartButton({ variant }: { variant: "primary" | "onHero" }) {
@@ -41,13 +42,17 @@ function StartButton({ variant }: { variant: "primary" | "onHero" }) {
   );
 }
 
-function TotalsHero({ totals }: { totals: TripTotals }) {
+function TotalsHero({ totals, period }: { totals: TripTotals; period: PeriodChoice }) {
   const localization = useLocalization();
   const { translate, formatter } = localization;
   const { tripCount, distanceKm, durationMs, estimatedCostMilli } = totals;
+  const periodName =
+    typeof period === "string"
+      ? translate(`periods.names.${period}`)
+      : describePeriod(period, localization);
   return (
     <TripHero
-      label={translate("trips.stats.distance")}
+      label={joinDetails(translate("trips.stats.distance"), periodName)}
       value={formatter.formatDistance(distanceKm, 1)}
       stats={[
         { label: translate("trips.title"), value: formatter.formatNumber(tripCount) },
@@ -91,11 +96,30 @@ function FirstTripPrompt() {
 export function TripsScreen() {
   const navigation = useNavigation();
   const { translate } = useLocalization();
-  const [filter, setFilter] = useState(ALL_TRIPS);
+  const { selection, filter, updateSelection } = useTripFilter({
+    ...ALL_TRIPS,
+    period: DEFAULT_PERIOD,
+  });
   const title = translate("trips.title");
+
+  function openClaim() {
+    const { vehicleId, purpose, period } = selection;
+    // A filter that the user has not changed gives way to the claim's own default.
+    navigation.navigate("MileageClaim", {
+      vehicleId,
+      purpose: purpose ?? undefined,
+      period: period === DEFAULT_PERIOD ? undefined : period,
+    });
+  }
 
   const actions = (
     <>
+      <Chip
+        icon="file-document-outline"
+        label={translate("mileage.open")}
+        aria-label={translate("mileage.title")}
+        onPress={openClaim}
+      />
       <IconButton
         icon="plus"
         label={translate("trips.add")}
@@ -114,7 +138,7 @@ export function TripsScreen() {
       <Button
         variant="secondary"
         label={translate("trips.list.showAll")}
-        onPress={() => setFilter(ALL_TRIPS)}
+        onPress={() => updateSelection(ALL_TRIPS)}
       />
     </EmptyState>
   );
@@ -130,8 +154,9 @@ export function TripsScreen() {
               header={
                 <>
                   <OpenTripBanner />
-                  <TotalsHero totals={totals} />
-                  <RegularTrips trips={regularTrips} />
+                  <TotalsHero totals={totals} period={selection.period} />
+                  <TripFilters selection={selection} onChange={updateSelection} />
+                  {totals.tripCount > 0 && <RegularTrips trips={regularTrips} />}
                 </>
               }
             />

@@ -50,6 +50,33 @@ test("trip history", async ({ app }) => {
   await app.captureState("trip-form-errors");
 });
 
+test("filters without a match", async ({ app }) => {
+  await app.openApp();
+  await app.pressControl("Trips");
+  await app.pressControl("Leisure");
+  await app.pressControl(/^Vehicle:/);
+  await app.pressControl("Blue Hatch");
+  await app.expectText("No trips match");
+  await app.captureState("trips-no-results");
+  await app.pressControl("Mileage claim");
+  await app.captureState("mileage-claim-empty");
+});
+
+test("mileage claim", async ({ app }) => {
+  await app.openApp();
+  await app.pressControl("Trips");
+  await app.pressControl("Mileage claim");
+  await app.pressControl("Last month");
+  await app.captureState("mileage-claim-no-rate");
+  await app.pressControl("Set your rate");
+  await app.pressControl("Second rate past a distance");
+  await app.fillFields({ Rate: "0.45", "Distance per tax year": "700", "Second rate": "0.25" });
+  await app.captureState("mileage-rates");
+  await app.pressControl("Save rate");
+  await app.expectText(/at €0\.25/);
+  await app.captureState("mileage-claim");
+});
+
 test("no trips", async ({ app }) => {
   await app.openApp("scenario=empty");
   await app.pressControl("Continue");

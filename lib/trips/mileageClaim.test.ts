@@ -20,6 +20,7 @@ function claimMiles(milesByTrip, terms = {}) {
   return computeMileageClaim(trips, {
     rates: RATES,
     startDate: "2026-01-01",
+    earlierKm: 0,
     distanceUnit: "mi",
     currencyDecimals: 2,
     ...terms,

@@ -21,13 +21,14 @@ export type MileageRates = z.infer<typeof mileageRatesSchema>;
 
 export interface ClaimTerms {
   rates: MileageRates;
-  /** Trips before this date only count towards the threshold. */
   startDate: LocalDate;
+  /** The distance in the same tax year before `startDate`, which counts towards the threshold. */
+  earlierKm: number;
   distanceUnit: DistanceUnit;
   currencyDecimals: number;
 }
 
-export interface ClaimedTrip {
+interface ClaimedTrip {
   date: LocalDateTime;
   distanceKm: number;
 }
@@ -40,8 +41,13 @@ export interface MileageClaim<Trip> {
   totalMilli: number;
 }
 
+/** A claim prints and prices each distance to a tenth of `distanceUnit`. */
+export function getClaimPrecisionKm(distanceUnit: DistanceUnit): number {
+  return KM_PER_UNIT[distanceUnit] / 10;
+}
+
 /** The first day of the tax year that contains `date`. */
-export function getTaxYearStart(date: LocalDate, taxYearStart: string): LocalDate {
+export function getTaxYearStart(date: LocalDate, taxYearStart = "01-01"): LocalDate {
   const year = Number(date.slice(0, 4)) - (date.slice(5) < taxYearStart ? 1 : 0);
   return `${String(year).padStart(4, "0")}-${taxYearStart}`;
 }
@@ -52,20 +58,21 @@ export function getTaxYearStart(date: LocalDate, taxYearStart: string): LocalDat
  */
 export function computeMileageClaim<Trip extends ClaimedTrip>(
   trips: readonly Trip[],
-  { rates: { ratePerKm, secondTier }, startDate, distanceUnit, currencyDecimals }: ClaimTerms,
+  { rates, startDate, earlierKm, distanceUnit, currencyDecimals }: ClaimTerms,
 ): MileageClaim<Trip> {
-  const precisionKm = KM_PER_UNIT[distanceUnit] / 10;
-  const kmByTaxYear = new Map<LocalDate, number>();
+  const { ratePerKm, secondTier } = rates;
+  const precisionKm = getClaimPrecisionKm(distanceUnit);
+  const getTaxYear = (date: LocalDate) => getTaxYearStart(date, secondTier?.taxYearStart);
+  const kmByTaxYear = new Map([[getTaxYear(startDate), earlierKm]]);
   const claim: MileageClaim<Trip> = { rows: [], firstTierKm: 0, secondTierKm: 0, totalMilli: 0 };
 
   for (const trip of trips) {
     const distanceKm = Math.round(trip.distanceKm / precisionKm) * precisionKm;
-    const taxYear = getTaxYearStart(trip.date, secondTier?.taxYearStart ?? "01-01");
-    const earlierKm = kmByTaxYear.get(taxYear) ?? 0;
-    kmByTaxYear.set(taxYear, earlierKm + distanceKm);
-    if (trip.date < startDate) continue;
+    const taxYear = getTaxYear(trip.date);
+    const usedKm = kmByTaxYear.get(taxYear) ?? 0;
+    kmByTaxYear.set(taxYear, usedKm + distanceKm);
 
-    const allowanceKm = Math.max(0, (secondTier?.thresholdKm ?? Infinity) - earlierKm);
+    const allowanceKm = Math.max(0, (secondTier?.thresholdKm ?? Infinity) - usedKm);
     claim.firstTierKm += Math.min(distanceKm, allowanceKm);
     claim.secondTierKm += Math.max(0, distanceKm - allowanceKm);
     const total = claim.firstTierKm * ratePerKm + claim.secondTierKm * (secondTier?.ratePerKm ?? 0);

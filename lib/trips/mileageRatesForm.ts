@@ -35,7 +35,7 @@ export function getMileageRatesFormValues(
     threshold: codecs.distance.formatText(tier?.thresholdKm),
     taxYearStartDate: getTaxYearStart(
       today,
-      tier?.taxYearStart ?? TAX_YEAR_STARTS[regionCode ?? ""] ?? "01-01",
+      tier?.taxYearStart ?? TAX_YEAR_STARTS[regionCode ?? ""],
     ),
   };
 }

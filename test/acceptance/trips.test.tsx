@@ -21,6 +21,13 @@ async function openRecorder() {
   await pressControl("Start a trip");
 }
 
+async function openMileageClaim() {
+  const app = await renderApp(context);
+  await pressControl("Trips");
+  await pressControl("Mileage claim");
+  return app;
+}
+
 async function drivePath(path) {
   await act(() => context.location.emitFixes(simulateDrive(context, path)));
   await flushUpdates();
@@ -102,6 +109,19 @@ test("a recorded trip is shared as GPX", async () => {
 
   const bytes = await context.fileStore.readBytes(context.sharing.sharedFiles[0].uri);
   expect(new TextDecoder().decode(bytes)).toContain('<trkpt lat="53.33000" lon="-6.31000">');
+});
+
+test("the mileage rate is remembered after a restart", async () => {
+  await addTrip(context, vehicleId, { distanceKm: 100 });
+  const app = await openMileageClaim();
+  await pressControl("Set your rate");
+  await fillFields({ Rate: "0,45" });
+  await pressControl("Save rate");
+  app.unmount();
+
+  await openMileageClaim();
+
+  expect(screen.getByText("€45.00")).toBeOnTheScreen();
 });
 
 test("a regular trip is repeated in one tap", async () => {

@@ -73,8 +73,8 @@ function MeasuredMap({
     onVisibleAreaChange?.({ west, south, east, north, zoom: viewport.zoom });
   });
   useEffect(() => {
-    if (gestureCount === 0) reportVisibleArea();
-  }, [gestureCount, viewport.x, viewport.y, viewport.zoom]);
+    if (hasSubject && gestureCount === 0) reportVisibleArea();
+  }, [hasSubject, gestureCount, viewport.x, viewport.y, viewport.zoom]);
 
   function startGesture() {
     setGestureCount((count) => count + 1);
@@ -117,7 +117,7 @@ function MeasuredMap({
     .maxDistance(spacing.sm)
     .onStart((point) => onPress?.(unprojectFromScreen(viewport, point)));
 
-  if (!hasSubject && !props.markers?.length) {
+  if (!hasSubject) {
     return (
       <Column
         flex={1}
