@@ -114,7 +114,7 @@ test("a regular trip is the newest of those made more than once", async () => {
   const newest = await saveAndGetTrip(names);
   await saveAndGetTrip({ ...names, date: "2027-01-02T08:00:00" });
   await saveAndGetTrip({ origin: "Home", destination: "Airport" });
-  expect(listRegularTrips(context.database)).toEqual([newest]);
+  expect(listRegularTrips(context.database, null)).toEqual([newest]);
 });
 
 describe("filters", () => {

@@ -8,7 +8,7 @@ import type { TripPurpose } from "@/lib/trips/trip";
 
 import type { Database } from "./database";
 import { findAverageEfficiency } from "./efficiency";
-import { matchScope, type Scope, selectMonth, selectTotal } from "./filters";
+import { matchScope, matchVehicle, type Scope, selectMonth, selectTotal } from "./filters";
 import { findLastPaidUnitPrice, findLastUsedVehicleId } from "./fuelSuggestions";
 import { selectEdgeReading } from "./odometer";
 import { type Page, requireRow } from "./rows";
@@ -131,12 +131,12 @@ export function listDailyDistances(database: Database, filter: TripFilter, preci
 }
 
 /** The newest instance of each named trip that was made more than once lately, most frequent first. */
-export function listRegularTrips(database: Database): Trip[] {
+export function listRegularTrips(database: Database, vehicleId: string | null): Trip[] {
   const { id, date, origin, destination } = trips;
   const recent = database
     .select({ id, date, origin, destination })
     .from(trips)
-    .where(and(IS_SAVED_TRIP, HAS_ACTIVE_VEHICLE))
+    .where(and(IS_SAVED_TRIP, HAS_ACTIVE_VEHICLE, matchVehicle(trips.vehicleId, vehicleId)))
     .orderBy(desc(date))
     .limit(RECENT_TRIP_COUNT)
     .as("recent");

@@ -28,7 +28,7 @@ export function useTripOverview(filter: TripFilter) {
   return useDatabaseQuery(["tripOverview", filter], (database) => ({
     hasTrips: hasSavedTrips(database),
     totals: getTripTotals(database, filter),
-    regularTrips: listRegularTrips(database),
+    regularTrips: listRegularTrips(database, filter.vehicleId),
   }));
 }
 

@@ -124,6 +124,7 @@ export function MileageClaimScreen({ route }: StaticScreenProps<Partial<TripSele
   return (
     <Screen title={translate("mileage.title")}>
       <TripList
+        showsMonthTotals={false}
         filter={filter}
         header={
           <>

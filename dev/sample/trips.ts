@@ -39,12 +39,15 @@ const JOURNEYS = [
   defineJourney("business", ["Showroom", "Home"], traceStreets([[6, -2], [-2, -2], [-2, 0], [0, 0]])),
 ];
 
-/** Every journey in turn, newest first, at one a day until yesterday. */
-function scheduleJourneys({ clock }: CommandContext, tripCount: number) {
+/** Every journey in turn from `firstIndex`, newest first, at one a day until yesterday. */
+function scheduleJourneys({ clock }: CommandContext, tripCount: number, firstIndex = 0) {
   const today = toLocalDate(clock.getNow());
-  return Array.from({ length: Math.ceil(tripCount / JOURNEYS.length) }, () => JOURNEYS)
+  return Array.from(
+    { length: Math.ceil((firstIndex + tripCount) / JOURNEYS.length) },
+    () => JOURNEYS,
+  )
     .flat()
-    .slice(0, tripCount)
+    .slice(firstIndex, firstIndex + tripCount)
     .map((journey, index) => ({
       ...journey,
       date: `${addDays(today, -1 - index)}T${10 + (index % 8)}:${10 + ((index * 7) % 50)}:00`,
@@ -122,7 +125,8 @@ export function insertFleetTrips(
   vehicleCount: number,
   tripsPerVehicle: number,
 ): void {
-  const journeys = scheduleJourneys(context, tripsPerVehicle);
-  for (let index = 0; index < vehicleCount; index++)
+  for (let index = 0; index < vehicleCount; index++) {
+    const journeys = scheduleJourneys(context, tripsPerVehicle, index);
     insertJourneys(context, `fleet-${index}`, journeys, FLEET_TRACK_COUNT);
+  }
 }

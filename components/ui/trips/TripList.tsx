@@ -23,10 +23,12 @@ interface TripListProps {
   filter: TripFilter;
   header: ReactNode;
   empty: ReactElement;
+  /** Off in a claim, which totals rounded distances instead. */
+  showsMonthTotals?: boolean;
 }
 
 /** The trips that match `filter`, by month. A row opens Trip Detail. */
-export function TripList({ filter, header, empty }: TripListProps) {
+export function TripList({ filter, header, empty, showsMonthTotals = true }: TripListProps) {
   const navigation = useNavigation();
   const { translate, formatter } = useLocalization();
   const { data: vehicles = [] } = useVehicles();
@@ -36,7 +38,9 @@ export function TripList({ filter, header, empty }: TripListProps) {
       query={useTripPages(filter)}
       header={header}
       empty={empty}
-      formatMonthTotal={(trip) => formatter.formatDistance(trip.monthDistanceKm, 1)}
+      formatMonthTotal={(trip) =>
+        showsMonthTotals ? formatter.formatDistance(trip.monthDistanceKm, 1) : ""
+      }
       renderItem={(trip) => (
         <ListRow
           leading={
