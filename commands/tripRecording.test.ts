@@ -1,11 +1,11 @@
 import fc from "fast-check";
 
 import { findOpenTrip } from "@/db/openTrip";
+import { countVehicleRecords } from "@/db/recordCounts";
 import { tripFixes } from "@/db/schema/trips";
 import { listLiveSegments } from "@/db/tripFixes";
 import { getTrip } from "@/db/trips";
 import { listTrackSegments } from "@/db/tripTracks";
-import { countVehicleRecords } from "@/db/vehicleRecords";
 import { getSignalState } from "@/lib/trips/recording";
 import { measureDistanceKm } from "@/lib/trips/trace";
 import { createTestContext } from "@/test/context";

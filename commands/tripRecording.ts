@@ -16,7 +16,7 @@ import { closeIntervals, getRecordedDurationMs } from "@/lib/trips/recording";
 import { type Destination, NAMED_LOCATION_RADIUS_M } from "@/lib/trips/trip";
 
 import type { CommandContext } from "./context";
-import { syncReminders } from "./reminderSync";
+import { syncVehicleReminders } from "./reminderSync";
 import { syncTracking } from "./tripTracking";
 
 /** At launch, a recording with no fix for this long is taken to have stopped with the app. */
@@ -140,10 +140,13 @@ export function closeRecording({ database, clock }: CommandContext, trip: OpenTr
 }
 
 /** Brings the receiver and the reminders up to date after a trip was saved or deleted. */
-export async function syncAfterTripChange(context: CommandContext): Promise<void> {
+export async function syncAfterTripChange(
+  context: CommandContext,
+  vehicleIds: string[],
+): Promise<void> {
   // The change is already committed, so a failure of the receiver must not report it as failed.
   await syncTracking(context).catch(context.logError);
-  await syncReminders(context);
+  for (const vehicleId of new Set(vehicleIds)) await syncVehicleReminders(context, vehicleId);
 }
 
 /** Saves the open trip as it was recorded. */
@@ -151,5 +154,5 @@ export async function finishTrip(context: CommandContext): Promise<void> {
   const trip = findOpenTrip(context.database);
   if (!trip) return;
   closeRecording(context, trip);
-  await syncAfterTripChange(context);
+  await syncAfterTripChange(context, [trip.vehicleId]);
 }

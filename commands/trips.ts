@@ -43,7 +43,7 @@ export async function saveTrip(
     if (previous) rememberLocationNames(database, input, previous);
     upsertRow(database, trips, { ...input, ...estimate, id, state: "saved" });
   });
-  await syncAfterTripChange(context);
+  await syncAfterTripChange(context, [input.vehicleId, (previous ?? input).vehicleId]);
   return id;
 }
 
@@ -68,6 +68,7 @@ export function repeatTrip(context: CommandContext, id: string): Promise<string>
 
 /** Deletes a saved trip, or discards the open one. */
 export async function deleteTrip(context: CommandContext, id: string): Promise<void> {
+  const { vehicleId } = getTrip(context.database, id);
   context.database.delete(trips).where(eq(trips.id, id)).run();
-  await syncAfterTripChange(context);
+  await syncAfterTripChange(context, [vehicleId]);
 }
