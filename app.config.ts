@@ -4,6 +4,8 @@ import { version } from "./package.json";
 
 const APP_ID = "app.brim.mobile";
 const BRAND_COLOR = "#17784A";
+/** Optional. Without it, Android uses the SVG map. */
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: "Brim",
@@ -23,9 +25,26 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/adaptive-icon.png",
       backgroundColor: BRAND_COLOR,
     },
+    // expo-task-manager delivers fixes through persisted jobs.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Brim uses your location to measure trips and to find stations nearby.",
+        locationAlwaysAndWhenInUsePermission:
+          "Brim uses your location to measure trips with the screen off.",
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        isAndroidBackgroundLocationEnabled: false,
+      },
+    ],
+    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     [
       "expo-splash-screen",
       {

@@ -9,7 +9,14 @@ export interface CommandContext
     Localization,
     Pick<
       Services,
-      "clock" | "fileStore" | "keyValueStore" | "locale" | "notifier" | "generateId" | "logError"
+      | "clock"
+      | "fileStore"
+      | "keyValueStore"
+      | "locale"
+      | "location"
+      | "notifier"
+      | "generateId"
+      | "logError"
     > {
   database: Database;
   settings: Settings;

@@ -15,6 +15,7 @@ import type { VehicleInput } from "@/lib/vehicles/vehicleForm";
 import type { CommandContext } from "./context";
 import { deletePhotos } from "./photos";
 import { syncReminders } from "./reminderSync";
+import { syncTracking } from "./tripTracking";
 
 /**
  * Moves the fill-ups of a tank that `updated` no longer has to the tank that replaces it, as when
@@ -72,5 +73,6 @@ export async function deleteVehicle(context: CommandContext, id: string): Promis
   const photoPaths = listPhotoPaths(database, id);
   database.delete(vehicles).where(eq(vehicles.id, id)).run();
   await deletePhotos(context, photoPaths);
+  await syncTracking(context).catch(context.logError);
   await syncReminders(context);
 }

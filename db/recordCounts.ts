@@ -7,6 +7,7 @@ import { fuelEntries } from "./schema/fuel";
 import { manualReadings } from "./schema/odometer";
 import { reminders } from "./schema/reminders";
 import { expenses, serviceRecords } from "./schema/service";
+import { trips } from "./schema/trips";
 import { vehicles } from "./schema/vehicles";
 
 /** The record types that are deleted with their vehicle. */
@@ -16,6 +17,7 @@ const RECORD_TABLES = [
   { kind: "expenses", table: expenses },
   { kind: "reminders", table: reminders },
   { kind: "documents", table: documents },
+  { kind: "trips", table: trips },
   { kind: "readings", table: manualReadings },
 ] as const;
 

@@ -11,6 +11,7 @@ import { requireRow } from "./rows";
 import { documents } from "./schema/documents";
 import { type ReminderRule, reminders } from "./schema/reminders";
 import { vehicles } from "./schema/vehicles";
+import { selectTripKmSinceReading } from "./trips";
 
 export function getReminderRule(database: Database, id: string): ReminderRule {
   return requireRow(
@@ -58,7 +59,7 @@ function listServiceReminders(
     .select({
       vehicleId: vehicles.id,
       vehicleName: vehicles.name,
-      odometerKm: selectCurrentOdometerKm(),
+      odometerKm: sql<number>`${selectCurrentOdometerKm()} + ${selectTripKmSinceReading()}`,
       rules: ANCHORED_RULES,
     })
     .from(vehicles)

@@ -8,10 +8,12 @@ import type { FileStore } from "./fileStore";
 import type { IntercomPermissions } from "./intercomPermissions";
 import type { IntercomTransport } from "./intercomTransport";
 import type { KeyValueStore } from "./keyValueStore";
+import type { LocationService } from "./location";
 import type { Notifier } from "./notifier";
 import type { PdfPrinter } from "./pdfPrinter";
 import type { PhotoPicker } from "./photoPicker";
 import type { ReceiptReader } from "./receiptReader";
+import type { RoutePlanner } from "./routePlanner";
 import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
 
@@ -28,6 +30,9 @@ export interface Services {
   pdfPrinter: PdfPrinter;
   receiptReader: ReceiptReader;
   sharing: Sharing;
+  location: LocationService;
+  /** Null when the build has no planner. */
+  routePlanner: RoutePlanner | null;
   speech: Speech;
   intercom: IntercomTransport;
   intercomPermissions: IntercomPermissions;

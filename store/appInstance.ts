@@ -2,6 +2,7 @@ import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { loadSettings } from "@/commands/settings";
 import { finishInterruptedWrites } from "@/commands/startup";
+import { recoverOpenTrip } from "@/commands/tripRecording";
 import type { Database } from "@/db/database";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
@@ -31,6 +32,7 @@ export async function startAppInstance(
 ): Promise<AppInstance> {
   const database = await services.openDatabase();
   await finishInterruptedWrites({ ...services, database });
+  recoverOpenTrip({ ...services, database });
   return {
     services,
     nativeViews,

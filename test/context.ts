@@ -9,6 +9,7 @@ import type { Services } from "@/services/services";
 import { openMemoryDatabase } from "./database";
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeIntercomPermissions } from "./fakes/fakeIntercomPermissions";
+import { createFakeLocation } from "./fakes/fakeLocation";
 import { createFakeNotifier } from "./fakes/fakeNotifier";
 import { createFakePdfPrinter } from "./fakes/fakePdfPrinter";
 import { createFakeFilePicker, createFakePhotoPicker } from "./fakes/fakePickers";
@@ -75,6 +76,8 @@ export async function createTestContext(options: TestOptions = {}) {
     pdfPrinter: createFakePdfPrinter(fileStore),
     receiptReader: createFakeReceiptReader(),
     sharing: createFakeSharing(),
+    location: createFakeLocation(),
+    routePlanner: null,
     speech: createFakeSpeech(),
     notifier: createFakeNotifier(clock),
     clock,

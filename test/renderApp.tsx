@@ -5,12 +5,14 @@ import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
 
 import { FakeDatePicker } from "./fakes/FakeDatePicker";
+import { FakeMap } from "./fakes/FakeMap";
 import { FakeQrScanner } from "./fakes/FakeQrScanner";
 
 const CONTROL_ROLES = /^(button|radio|checkbox|switch|tab)$/;
 
 export const fakeViews: NativeViews = {
   DatePicker: FakeDatePicker,
+  MapView: FakeMap,
   QrScanner: FakeQrScanner,
 };
 

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { shareReport } from "@/commands/reports";
@@ -36,6 +36,7 @@ const TYPE_ICONS = { expense: "cash-multiple", health: "heart-pulse" } as const;
 export function ReportsScreen({
   route,
 }: StaticScreenProps<{ vehicleId: string | null; periodChoice: PeriodChoice }>) {
+  const navigation = useNavigation();
   const localization = useLocalization();
   const { translate, formatter } = localization;
   const { runAction, isRunning, failureCause } = useInlineAction();
@@ -137,6 +138,12 @@ export function ReportsScreen({
             )}
           </QueryView>
         </Section>
+        <ListRow
+          icon="map-marker-path"
+          title={translate("reports.mileage")}
+          subtitle={translate("reports.mileageContents")}
+          onPress={() => navigation.navigate("MileageClaim", {})}
+        />
       </ScrollContent>
       <ScreenFooter>
         {failureCause !== null && (

@@ -8,6 +8,7 @@ import { RoomBanner } from "@/components/ui/intercom/RoomBanner";
 import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primitives";
 import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
 import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
+import { OpenTripBanner } from "@/components/ui/trips/OpenTripBanner";
 import { useFuelDraftRecovery } from "@/hooks/useFuelDraftRecovery";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useGarage } from "@/hooks/useVehicles";
@@ -47,6 +48,7 @@ export function GarageScreen() {
               header={
                 <>
                   <RoomBanner />
+                  <OpenTripBanner />
                   <MonthHero summary={month} />
                   {lastUsedVehicleId === null ? (
                     <>

@@ -11,6 +11,7 @@ import { useEffect, useState } from "react";
 import { useServices } from "@/hooks/useAppInstance";
 import { useForegroundSync } from "@/hooks/useNotifications";
 import { useTheme } from "@/hooks/useTheme";
+import { useTripTracking } from "@/hooks/useTripTracking";
 
 import { RootStack } from "./RootStack";
 
@@ -23,6 +24,7 @@ export function AppNavigation() {
   const [isReady, setIsReady] = useState(false);
   const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
   useForegroundSync();
+  useTripTracking();
 
   useEffect(() => {
     if (!isReady) return undefined;

@@ -20,6 +20,11 @@ import { FirstRunScreen } from "@/app/settings/FirstRunScreen";
 import { PaymentMethodsScreen } from "@/app/settings/PaymentMethodsScreen";
 import { SettingsScreen } from "@/app/settings/SettingsScreen";
 import { UnitsScreen } from "@/app/settings/UnitsScreen";
+import { MileageClaimScreen } from "@/app/trips/MileageClaimScreen";
+import { MileageRatesFormScreen } from "@/app/trips/MileageRatesFormScreen";
+import { TripDetailScreen } from "@/app/trips/TripDetailScreen";
+import { TripFormScreen } from "@/app/trips/TripFormScreen";
+import { TripRecorderScreen } from "@/app/trips/TripRecorderScreen";
 import { OdometerFormScreen } from "@/app/vehicles/OdometerFormScreen";
 import { VehicleDetailScreen } from "@/app/vehicles/VehicleDetailScreen";
 import { VehicleFormScreen } from "@/app/vehicles/VehicleFormScreen";
@@ -49,6 +54,9 @@ export const RootStack = createNativeStackNavigator({
         Vault: VaultScreen,
         DocumentDetail: DocumentDetailScreen,
         Reports: ReportsScreen,
+        TripRecorder: TripRecorderScreen,
+        TripDetail: TripDetailScreen,
+        MileageClaim: MileageClaimScreen,
         Settings: SettingsScreen,
         Units: UnitsScreen,
         PaymentMethods: PaymentMethodsScreen,
@@ -68,6 +76,8 @@ export const RootStack = createNativeStackNavigator({
         ExpenseForm: ExpenseFormScreen,
         ReminderForm: ReminderFormScreen,
         DocumentForm: DocumentFormScreen,
+        TripForm: TripFormScreen,
+        MileageRatesForm: MileageRatesFormScreen,
         PhotoViewer: PhotoViewerScreen,
         TourRoom: TourRoomScreen,
       },

@@ -3,12 +3,15 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 import { AnalyticsScreen } from "@/app/analytics/AnalyticsScreen";
 import { GarageScreen } from "@/app/garage/GarageScreen";
 import { LobbyScreen } from "@/app/intercom/LobbyScreen";
+import { TripsScreen } from "@/app/trips/TripsScreen";
 import { type TabAppearance, TabBar } from "@/components/ui/global/TabBar";
 import { useIsRoomOpen } from "@/hooks/useIntercom";
 import { useLocalization } from "@/hooks/useLocalization";
+import { useHasOpenTrip } from "@/hooks/useOpenTrip";
 
 const TAB_SCREENS = {
   Garage: GarageScreen,
+  Trips: TripsScreen,
   Analytics: AnalyticsScreen,
   Intercom: LobbyScreen,
 };
@@ -16,8 +19,14 @@ const TAB_SCREENS = {
 function AppTabBar(props: BottomTabBarProps) {
   const { translate } = useLocalization();
   const isRoomOpen = useIsRoomOpen();
+  const hasOpenTrip = useHasOpenTrip();
   const tabs: Record<keyof typeof TAB_SCREENS, TabAppearance> = {
     Garage: { icon: "garage-variant", label: translate("garage.title") },
+    Trips: {
+      icon: "map-marker-path",
+      label: translate("trips.title"),
+      activity: hasOpenTrip ? translate("trips.inProgress") : undefined,
+    },
     Analytics: { icon: "chart-box-outline", label: translate("analytics.title") },
     Intercom: {
       icon: "radio-handheld",

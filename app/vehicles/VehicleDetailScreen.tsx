@@ -4,6 +4,7 @@ import { useState } from "react";
 import { DocumentsTab } from "@/app/documents/DocumentsTab";
 import { FuelTab } from "@/app/fuel/FuelTab";
 import { ServiceTab } from "@/app/service/ServiceTab";
+import { TripsTab } from "@/app/trips/TripsTab";
 import {
   Chip,
   ChipRow,
@@ -18,8 +19,8 @@ import type { VehicleSummary } from "@/db/vehicleSummary";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useVehicleSummary } from "@/hooks/useVehicles";
 
-const TAB_NAMES = ["fuel", "service", "documents"] as const;
-const TABS = { fuel: FuelTab, service: ServiceTab, documents: DocumentsTab };
+const TAB_NAMES = ["fuel", "service", "trips", "documents"] as const;
+const TABS = { fuel: FuelTab, service: ServiceTab, trips: TripsTab, documents: DocumentsTab };
 
 export function VehicleDetailScreen({ route }: StaticScreenProps<{ vehicleId: string }>) {
   return (

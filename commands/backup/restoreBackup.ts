@@ -1,6 +1,7 @@
 import { canReplace, replaceAllRows, replacePhotoPaths } from "@/db/backup";
 import { createDatabase, type Database } from "@/db/database";
 import { getSchemaVersion, migrateDatabase, type Migrations } from "@/db/migrate";
+import { findOpenTrip } from "@/db/openTrip";
 import { listPhotoPaths } from "@/db/photos";
 import { countRecords, type RecordCount } from "@/db/recordCounts";
 import { type TaskControl, trackProgress } from "@/lib/async/progress";
@@ -136,6 +137,7 @@ export async function restoreBackup(
 ): Promise<Settings | null> {
   const { fileStore, logError } = context;
   try {
+    if (findOpenTrip(context.database)) throw new ArchiveError("tripOpen");
     const archive = await openArchive(
       toByteSource(fileStore, file.uri, file.sizeBytes),
       fileStore.getFreeBytes(),

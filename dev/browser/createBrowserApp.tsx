@@ -1,4 +1,5 @@
 import { App } from "@/app/App";
+import { SvgMap } from "@/components/ui/map/SvgMap";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
 import { createFakeIntercomPermissions } from "@/test/fakes/fakeIntercomPermissions";
@@ -8,6 +9,7 @@ import { randomUUID } from "expo-crypto";
 import { clear, createStore, del, get, set } from "idb-keyval";
 import type { ComponentType } from "react";
 
+import { fakeRoutePlanner } from "../fakeRoutePlanner";
 import { BrowserDatePicker } from "./BrowserDatePicker";
 import { BrowserQrScanner } from "./BrowserQrScanner";
 import { openBrowserDatabase } from "./database";
@@ -18,6 +20,7 @@ import {
   createBrowserSharing,
 } from "./files";
 import { getBrowserLocale } from "./locale";
+import { createBrowserLocation } from "./location";
 import { createBrowserNotifier } from "./notifier";
 import { withPrintDialog } from "./printing";
 import { getScenario, getUrlParameter } from "./scenario";
@@ -28,6 +31,7 @@ import { seedScenario } from "../sample/seedScenario";
 
 const nativeViews: NativeViews = {
   DatePicker: BrowserDatePicker,
+  MapView: SvgMap,
   QrScanner: BrowserQrScanner,
 };
 
@@ -64,6 +68,8 @@ export async function createBrowserApp(): Promise<ComponentType> {
     ),
     clock: { getNow: () => new Date() },
     locale: getBrowserLocale(),
+    location: createBrowserLocation(scenario),
+    routePlanner: scenario === "offline" ? null : fakeRoutePlanner,
     appVersion: "development",
     generateId: randomUUID,
     openSystemSettings: async () => window.alert("On a phone, this opens the system settings."),

@@ -10,6 +10,7 @@ import type { Services } from "@/services/services";
 import { insertSampleDocuments } from "./documents";
 import { insertFleet, insertSampleGarage } from "./garages";
 import { insertFleetMaintenance, insertSampleMaintenance } from "./maintenance";
+import { insertFleetTrips, insertSampleTrips } from "./trips";
 import type { Scenario } from "../browser/scenario";
 
 /** Fills a new `database` with the records of `scenario`. */
@@ -38,10 +39,12 @@ export async function seedScenario(
 
   if (scenario === "fleet") {
     insertFleet(context, 100, 500);
+    insertFleetTrips(context, 100, 200);
     insertFleetMaintenance(context, 16, 10);
     return;
   }
   insertSampleGarage(context);
+  insertSampleTrips(context);
   insertSampleMaintenance(context);
   await insertSampleDocuments(context);
 }

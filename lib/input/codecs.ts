@@ -56,6 +56,15 @@ export function createCodecs(
       groupingSeparators: [".", ","],
     }),
 
+    /** Stored in currency units per kilometre. */
+    distanceRate: createCodec({
+      toStored: (rate) => rate / kmPerUnit,
+      toTyped: (ratePerKm) => ratePerKm * kmPerUnit,
+      minDecimals: currencyDecimals,
+      maxDecimals: 4,
+      groupingSeparators: currencyDecimals === 0 ? [".", ","] : [],
+    }),
+
     /** Stored in thousandths. "1,250" is 1250 unless the currency has three decimals. */
     money: createCodec({
       toStored: (value) => toMilli(value, currencyDecimals),

@@ -45,7 +45,7 @@ function buildStyleSheet({ width, height, margin }: PageLayout): Html {
     .brand { flex: none; text-align: center; font-size: 13pt; font-weight: 800; line-height: 1.1; }
     section + section { break-before: page; }
     .columns { display: flex; align-items: flex-start; gap: 20pt; margin-top: 10pt; }
-    .text { overflow-wrap: anywhere; }
+    .text { min-width: 68pt; overflow-wrap: anywhere; }
     .short, .number { white-space: nowrap; }
     .number { text-align: right; }
     .total td { border-top: 1pt solid ${onSurface}; border-bottom: 0; font-weight: 700; }

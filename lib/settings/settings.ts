@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mileageRatesSchema } from "@/lib/trips/mileageClaim";
 import { EFFICIENCY_FORMATS } from "@/lib/units/efficiency";
 import { DISTANCE_UNITS, VOLUME_UNITS } from "@/lib/units/units";
 
@@ -18,6 +19,8 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).default("system"),
   riderName: z.string().nullable().default(null),
   talkMode: z.enum(["hold", "toggle"]).default("hold"),
+  isGuidanceMuted: z.boolean().default(false),
+  mileageRates: mileageRatesSchema.nullable().default(null),
   hasCompletedFirstRun: z.boolean().default(false),
 });
 

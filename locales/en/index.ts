@@ -5,7 +5,10 @@ import documents from "./documents.json";
 import expenses from "./expenses.json";
 import fuel from "./fuel.json";
 import garage from "./garage.json";
+import guidance from "./guidance.json";
 import intercom from "./intercom.json";
+import map from "./map.json";
+import mileage from "./mileage.json";
 import odometer from "./odometer.json";
 import periods from "./periods.json";
 import photos from "./photos.json";
@@ -14,6 +17,7 @@ import reminders from "./reminders.json";
 import reports from "./reports.json";
 import service from "./service.json";
 import settings from "./settings.json";
+import trips from "./trips.json";
 import units from "./units.json";
 import vehicles from "./vehicles.json";
 
@@ -25,7 +29,10 @@ export const en = {
   expenses,
   fuel,
   garage,
+  guidance,
   intercom,
+  map,
+  mileage,
   odometer,
   periods,
   photos,
@@ -34,6 +41,7 @@ export const en = {
   receipts,
   service,
   settings,
+  trips,
   units,
   vehicles,
 };

@@ -8,8 +8,14 @@ import { createLocale } from "@/test/context";
 
 import type { InspectOptions, Inspector } from "./inspector";
 import { inspectReceipt } from "./receipt";
+import { inspectRoute } from "./route";
+import { inspectTrace } from "./trace";
 
-const INSPECTORS: Record<string, Inspector> = { receipt: inspectReceipt };
+const INSPECTORS: Record<string, Inspector> = {
+  trace: inspectTrace,
+  route: inspectRoute,
+  receipt: inspectReceipt,
+};
 
 const USAGE = `Usage: npm run -s inspect -- ${Object.keys(INSPECTORS).join("|")} FILE... [--locale TAG] [--distance-unit ${DISTANCE_UNITS.join("|")}] [--volume-unit ${VOLUME_UNITS.join("|")}]`;
 

@@ -5,20 +5,24 @@ import { getLocales } from "expo-localization";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
-import { deviceDatabaseFiles } from "./databaseFiles";
+import { SvgMap } from "@/components/ui/map/SvgMap";
+
 import { deviceNotifier } from "./notifier";
 import { deviceSpeech } from "./speech";
 import type { NativeViews } from "../nativeViews";
 import type { Services } from "../services";
 import { openDeviceDatabase } from "./database";
+import { deviceDatabaseFiles } from "./databaseFiles";
 import { DeviceDatePicker } from "./DeviceDatePicker";
 import { DeviceQrScanner } from "./DeviceQrScanner";
 import { deviceFilePicker } from "./filePicker";
 import { deviceFileStore } from "./fileStore";
 import { createDeviceIntercom, deviceIntercomPermissions } from "./intercom";
+import { deviceLocation } from "./location";
 import { devicePdfPrinter } from "./pdfPrinter";
 import { devicePhotoPicker } from "./photoPicker";
 import { deviceReceiptReader } from "./receiptReader";
+import { IS_SYSTEM_MAP_AVAILABLE, SystemMap } from "./SystemMap";
 
 export function createDeviceServices(): Services {
   const [{ languageTag, regionCode, currencyCode, decimalSeparator }] = getLocales();
@@ -36,6 +40,8 @@ export function createDeviceServices(): Services {
     speech: deviceSpeech,
     intercom: createDeviceIntercom(),
     intercomPermissions: deviceIntercomPermissions,
+    location: deviceLocation,
+    routePlanner: null,
     clock: { getNow: () => new Date() },
     locale: { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? "." },
     appVersion: Constants.expoConfig?.version ?? "",
@@ -47,5 +53,6 @@ export function createDeviceServices(): Services {
 
 export const deviceViews: NativeViews = {
   DatePicker: DeviceDatePicker,
+  MapView: IS_SYSTEM_MAP_AVAILABLE ? SystemMap : SvgMap,
   QrScanner: DeviceQrScanner,
 };
