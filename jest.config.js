@@ -21,8 +21,18 @@ const sharedOptions = {
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
 };
 
+const appOptions = {
+  ...sharedOptions,
+  resolver: "react-native-worklets/jest/resolver.js",
+  transform: { "\\.mjs$": "babel-jest" },
+  testEnvironment: "<rootDir>/test/setup/canvasKitEnvironment.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/react-native-skia/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.ts", "<rootDir>/test/setup/screens.ts"],
+};
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  maxWorkers: 2,
   projects: [
     {
       ...sharedOptions,
@@ -32,18 +42,16 @@ module.exports = {
       setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.ts"],
     },
     {
-      ...sharedOptions,
-      displayName: "screens",
-      preset: "jest-expo",
+      ...appOptions,
+      displayName: "ios",
+      preset: "jest-expo/ios",
       testMatch: ["<rootDir>/**/*.test.tsx"],
-      resolver: "react-native-worklets/jest/resolver.js",
-      transform: { "\\.mjs$": "babel-jest" },
-      testEnvironment: "<rootDir>/test/setup/canvasKitEnvironment.js",
-      setupFiles: [
-        "react-native-gesture-handler/jestSetup",
-        "@shopify/react-native-skia/jestSetup",
-      ],
-      setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.ts", "<rootDir>/test/setup/screens.ts"],
+    },
+    {
+      ...appOptions,
+      displayName: "android",
+      preset: "jest-expo/android",
+      testMatch: ["<rootDir>/index.test.tsx"],
     },
   ],
 };

@@ -16,11 +16,12 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
 }
 
-function defineScreenshotProject(width: number, height: number): Project {
+function defineScreenshotProject(width: number, height: number, fontScale = 1): Project {
+  const name = fontScale === 1 ? `${width}` : `${width}-large-text`;
   return {
-    name: `screenshots-${width}`,
+    name: `screenshots-${name}`,
     testDir: "e2e/screens",
-    metadata: { outputDirectory: `screenshots/${width}` },
+    metadata: { outputDirectory: `screenshots/${name}`, fontScale },
     use: { viewport: { width, height }, deviceScaleFactor: 2 },
   };
 }
@@ -44,6 +45,7 @@ export default defineConfig({
     { name: "e2e", testDir: "e2e" },
     defineScreenshotProject(390, 844),
     defineScreenshotProject(320, 640),
+    defineScreenshotProject(360, 760, 1.3),
   ],
   webServer: {
     command: `npm run export --workspace brim-dev-browser && sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PORT}`,

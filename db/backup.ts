@@ -5,7 +5,7 @@ import { PHOTO_COLUMNS } from "./photos";
 import { pendingSettings } from "./schema/backup";
 
 /** Read from the database itself, so that a table added later is covered without a change here. */
-export function listTableNames(database: Database): string[] {
+function listTableNames(database: Database): string[] {
   return database
     .values<[string]>(
       sql`select name from sqlite_master where type = 'table' and name not glob 'sqlite_*' and name <> '__drizzle_migrations' order by name`,

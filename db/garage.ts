@@ -8,7 +8,7 @@ import { listTanks, type Tank } from "@/lib/fuel/fuelTypes";
 import type { Efficiency } from "@/lib/units/efficiency";
 
 import { getCosts, listMonthlyCosts } from "./costs";
-import type { Database } from "./database";
+import { cacheQuery, type Database } from "./database";
 import { findEstimatedEfficiency } from "./efficiency";
 import { countFuelEntries } from "./fuelEntries";
 import { getDistanceKm, selectCurrentOdometerKm } from "./odometer";
@@ -73,12 +73,17 @@ function findLastEfficiency(
   };
 }
 
-export function listGarageVehicles(database: Database): GarageVehicle[] {
-  const states = new Map(listLatestFuelStates(database).map((state) => [state.vehicleId, state]));
-  return database
+const getVehiclesQuery = cacheQuery((database) =>
+  database
     .select({ ...getTableColumns(vehicles), odometerKm: selectCurrentOdometerKm() })
     .from(vehicles)
     .orderBy(BY_VEHICLE_NAME)
+    .prepare(),
+);
+
+export function listGarageVehicles(database: Database): GarageVehicle[] {
+  const states = new Map(listLatestFuelStates(database).map((state) => [state.vehicleId, state]));
+  return getVehiclesQuery(database)
     .all()
     .map((vehicle) => {
       const state = states.get(vehicle.id);

@@ -1,9 +1,9 @@
-import { eq, type SQL, sql } from "drizzle-orm";
+import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { ALL_TIME, type Period } from "@/lib/dates/period";
 
-import type { Database } from "./database";
-import { matchVehicle, type Scope, selectTotal } from "./filters";
+import { cacheQuery, type Database } from "./database";
+import { type Scope, selectTotal } from "./filters";
 import { requireRow } from "./rows";
 import { HAS_USABLE_READING } from "./schema/columns";
 import { fuelEntries } from "./schema/fuel";
@@ -19,6 +19,7 @@ export const READING_TABLES = [
   { source: "expense", table: expenses, hasTime: false },
 ] as const;
 
+type PeriodBounds = Record<keyof Period, string | Placeholder>;
 type ReadingColumn = "odometer_km" | "date";
 
 /**
@@ -28,7 +29,7 @@ type ReadingColumn = "odometer_km" | "date";
 export function selectEdgeReading(
   column: ReadingColumn,
   edge: "first" | "last",
-  period: Period,
+  period: PeriodBounds,
 ): SQL {
   const direction = edge === "first" ? "asc" : "desc";
   const lookups = READING_TABLES.map(
@@ -49,7 +50,7 @@ export function selectCurrentOdometerKm(): SQL<number> {
 }
 
 /** `column` of the reading that `period` starts from: the last one before it or, with none, the first one in it. */
-export function selectStartReading(column: ReadingColumn, period: Period): SQL {
+export function selectStartReading(column: ReadingColumn, period: PeriodBounds): SQL {
   const lastBefore = selectEdgeReading(column, "last", {
     start: ALL_TIME.start,
     end: period.start,
@@ -58,33 +59,41 @@ export function selectStartReading(column: ReadingColumn, period: Period): SQL {
 }
 
 /** The distance that the enclosing query's `vehicles` row covered in `period`. */
-export function selectDistanceKm(period: Period): SQL<number> {
+export function selectDistanceKm(period: PeriodBounds): SQL<number> {
   const endKm = selectEdgeReading("odometer_km", "last", period);
   return sql`coalesce(${endKm} - ${selectStartReading("odometer_km", period)}, 0)`;
 }
 
-export function getDistanceKm(database: Database, { vehicleId, period }: Scope): number {
-  const row = database
-    .select({ distanceKm: selectTotal(selectDistanceKm(period)) })
-    .from(vehicles)
-    .where(matchVehicle(vehicles.id, vehicleId))
-    .get();
-  return row?.distanceKm ?? 0;
-}
+const getQueries = cacheQuery((database) => {
+  const isVehicle = eq(vehicles.id, sql.placeholder("vehicleId"));
+  const prepareValue = <Value>(value: SQL<Value>, condition?: SQL) =>
+    database.select({ value }).from(vehicles).where(condition).prepare();
+  const distanceKm = selectTotal(
+    selectDistanceKm({ start: sql.placeholder("start"), end: sql.placeholder("end") }),
+  );
+  return {
+    fleetDistance: prepareValue(distanceKm),
+    vehicleDistance: prepareValue(distanceKm, isVehicle),
+    currentOdometer: prepareValue(selectCurrentOdometerKm(), isVehicle),
+    firstReading: prepareValue(
+      sql<number | null>`${selectEdgeReading("odometer_km", "first", ALL_TIME)}`,
+      isVehicle,
+    ),
+  };
+});
 
-function getVehicleValue<Value>(database: Database, vehicleId: string, value: SQL<Value>): Value {
-  const row = database.select({ value }).from(vehicles).where(eq(vehicles.id, vehicleId)).get();
-  return requireRow(row, "vehicles", vehicleId).value;
+export function getDistanceKm(database: Database, { vehicleId, period }: Scope): number {
+  const { fleetDistance, vehicleDistance } = getQueries(database);
+  return (
+    (vehicleId === null ? fleetDistance : vehicleDistance).get({ vehicleId, ...period })?.value ?? 0
+  );
 }
 
 export function getCurrentOdometerKm(database: Database, vehicleId: string): number {
-  return getVehicleValue(database, vehicleId, selectCurrentOdometerKm());
+  return requireRow(getQueries(database).currentOdometer.get({ vehicleId }), "vehicles", vehicleId)
+    .value;
 }
 
 export function findFirstReadingKm(database: Database, vehicleId: string): number | null {
-  return getVehicleValue(
-    database,
-    vehicleId,
-    sql<number | null>`${selectEdgeReading("odometer_km", "first", ALL_TIME)}`,
-  );
+  return getQueries(database).firstReading.get({ vehicleId })?.value ?? null;
 }

@@ -4,7 +4,7 @@ import { type LocalDate } from "@/lib/dates/localDate";
 import type { DocumentReminder, Reminder, ServiceReminder } from "@/lib/reminders/reminder";
 import { compareUrgency, computeExpiryStatus, computeServiceStatus } from "@/lib/reminders/status";
 
-import type { Database } from "./database";
+import { cacheQuery, type Database } from "./database";
 import { selectCurrentOdometerKm } from "./odometer";
 import { getOdometerKmOn } from "./odometerCheck";
 import { requireRow } from "./rows";
@@ -50,69 +50,42 @@ const ANCHORED_RULES = sql`(
   where rule.vehicle_id = vehicles.id
 )`.mapWith((json): AnchoredRule[] => JSON.parse(json));
 
-function listServiceReminders(
-  database: Database,
-  today: LocalDate,
-  isInScope: SQL,
-): ServiceReminder[] {
-  const vehicleRows = database
-    .select({
-      vehicleId: vehicles.id,
-      vehicleName: vehicles.name,
-      odometerKm: sql<number>`${selectCurrentOdometerKm()} + ${selectTripKmSinceReading()}`,
-      rules: ANCHORED_RULES,
-    })
-    .from(vehicles)
-    .where(and(isInScope, sql`exists (select 1 from reminders where vehicle_id = vehicles.id)`))
-    .all();
-
-  return vehicleRows.flatMap(({ vehicleId, vehicleName, odometerKm, rules }) =>
-    rules.map((rule): ServiceReminder => {
-      const { id, type, everyKm, everyMonths, lastServiceId, lastDate, lastKm } = rule;
-      const lastDone = {
-        date: lastDate,
-        odometerKm: lastKm ?? getOdometerKmOn(database, vehicleId, lastDate),
-      };
-      const status = computeServiceStatus(rule, lastDone, { date: today, odometerKm });
-      return {
-        kind: "service",
+function prepareQueries(database: Database, isInScope: SQL) {
+  const { id, vehicleId, type, name, expiryDate } = documents;
+  const odometerKm = sql<number>`${selectCurrentOdometerKm()} + ${selectTripKmSinceReading()}`;
+  return {
+    vehicles: database
+      .select({
+        vehicleId: vehicles.id,
+        vehicleName: vehicles.name,
+        odometerKm,
+        rules: ANCHORED_RULES,
+      })
+      .from(vehicles)
+      .where(and(isInScope, sql`exists (select 1 from reminders where vehicle_id = vehicles.id)`))
+      .prepare(),
+    documents: database
+      .select({
         id,
         vehicleId,
-        vehicleName,
+        vehicleName: vehicles.name,
         type,
-        everyKm,
-        everyMonths,
-        lastServiceId,
-        status,
-      };
-    }),
-  );
+        name,
+        expiryDate: sql<LocalDate>`${expiryDate}`,
+      })
+      .from(documents)
+      .leftJoin(vehicles, eq(vehicles.id, vehicleId))
+      .where(and(isInScope, isNotNull(expiryDate)))
+      .prepare(),
+  };
 }
 
-function listDocumentReminders(
-  database: Database,
-  today: LocalDate,
-  isInScope: SQL,
-): DocumentReminder[] {
-  return database
-    .select({
-      id: documents.id,
-      vehicleId: documents.vehicleId,
-      vehicleName: vehicles.name,
-      type: documents.type,
-      name: documents.name,
-      expiryDate: sql<LocalDate>`${documents.expiryDate}`,
-    })
-    .from(documents)
-    .leftJoin(vehicles, eq(vehicles.id, documents.vehicleId))
-    .where(and(isInScope, isNotNull(documents.expiryDate)))
-    .all()
-    .map(({ expiryDate, ...document }) => ({
-      ...document,
-      kind: "document",
-      status: computeExpiryStatus(expiryDate, today),
-    }));
-}
+const getActiveQueries = cacheQuery((database) =>
+  prepareQueries(database, sql`${vehicles.isArchived} is not 1`),
+);
+const getVehicleQueries = cacheQuery((database) =>
+  prepareQueries(database, eq(vehicles.id, sql.placeholder("vehicleId"))),
+);
 
 /**
  * Service reminders and document expiries with their state on `today`, most urgent first.
@@ -123,10 +96,40 @@ export function listReminders(
   today: LocalDate,
   vehicleId: string | null = null,
 ): Reminder[] {
-  const isInScope =
-    vehicleId === null ? sql`${vehicles.isArchived} is not 1` : eq(vehicles.id, vehicleId);
-  return [
-    ...listServiceReminders(database, today, isInScope),
-    ...listDocumentReminders(database, today, isInScope),
-  ].sort((first, second) => compareUrgency(first.status, second.status));
+  const queries = vehicleId === null ? getActiveQueries(database) : getVehicleQueries(database);
+
+  const serviceReminders = queries.vehicles
+    .all({ vehicleId })
+    .flatMap(({ rules, odometerKm, ...vehicle }) =>
+      rules.map((rule): ServiceReminder => {
+        const { id, type, everyKm, everyMonths, lastServiceId, lastDate } = rule;
+        const lastKm = rule.lastKm ?? getOdometerKmOn(database, vehicle.vehicleId, lastDate);
+        const status = computeServiceStatus(
+          rule,
+          { date: lastDate, odometerKm: lastKm },
+          { date: today, odometerKm },
+        );
+        return {
+          kind: "service",
+          id,
+          type,
+          everyKm,
+          everyMonths,
+          lastServiceId,
+          status,
+          ...vehicle,
+        };
+      }),
+    );
+  const documentReminders = queries.documents
+    .all({ vehicleId })
+    .map(({ expiryDate, ...document }): DocumentReminder => ({
+      ...document,
+      kind: "document",
+      status: computeExpiryStatus(expiryDate, today),
+    }));
+
+  return [...serviceReminders, ...documentReminders].sort((first, second) =>
+    compareUrgency(first.status, second.status),
+  );
 }

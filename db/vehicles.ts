@@ -1,18 +1,22 @@
 import { eq, sql } from "drizzle-orm";
 
-import type { Database } from "./database";
+import { cacheQuery, type Database } from "./database";
 import { matchVehicle } from "./filters";
 import { requireRow } from "./rows";
 import { type Vehicle, vehicles } from "./schema/vehicles";
 
 export const BY_VEHICLE_NAME = sql`${vehicles.name} collate nocase`;
 
+const getVehicleQuery = cacheQuery((database) =>
+  database
+    .select()
+    .from(vehicles)
+    .where(eq(vehicles.id, sql.placeholder("id")))
+    .prepare(),
+);
+
 export function getVehicle(database: Database, id: string): Vehicle {
-  return requireRow(
-    database.select().from(vehicles).where(eq(vehicles.id, id)).get(),
-    "vehicles",
-    id,
-  );
+  return requireRow(getVehicleQuery(database).get({ id }), "vehicles", id);
 }
 
 /** Every vehicle by name, with the archived ones last; or only the one with `vehicleId`. */

@@ -1,6 +1,8 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect, type Page, type TestInfo } from "@playwright/test";
 
+import { scaleText } from "./scaleText";
+
 const LOCAL_URL_PATTERN = /^(http:\/\/127\.0\.0\.1:|blob:|data:)/;
 const START_TIMEOUT_MS = 120_000;
 const RENDER_DELAY_MS = 300;
@@ -95,6 +97,9 @@ export const test = base.extend<{ app: AppDriver }>({
         !LOCAL_URL_PATTERN.test(request.url()) &&
         problems.push(`Non-local request: ${request.url()}`),
     );
+
+    const { fontScale = 1 } = testInfo.project.metadata;
+    if (fontScale !== 1) await page.addInitScript(scaleText, fontScale);
 
     const app = createAppDriver(page, testInfo);
     await runTest(app);

@@ -3,6 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 
+import { CompactTalkButton } from "@/components/ui/intercom/TalkButton";
 import { MapButton } from "@/components/ui/map/MapButton";
 import { Button, Notice, Row } from "@/components/ui/primitives";
 import { DirectionBanner, RouteBanner } from "@/components/ui/trips/GuidanceBanner";
@@ -113,6 +114,7 @@ export function LiveTrip({ trip }: { trip: OpenTrip }) {
               onPress={() => runAction(() => location.openInMapsApp(target))}
             />
           )}
+          <CompactTalkButton />
         </>
       }
       footer={

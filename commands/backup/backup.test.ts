@@ -22,6 +22,7 @@ import {
   createPickedPhoto,
   listStoredPhotos,
 } from "@/test/records";
+import { addTrip, startRecording } from "@/test/tripRecords";
 
 import { finishInterruptedWrites } from "../startup";
 
@@ -47,6 +48,7 @@ async function addRecords(
   );
   await addService(context, vehicleId, { invoice: receipt, parts: [{ name, costMilli: 1 }] });
   await addExpense(context, vehicleId, { photo: receipt, notes: name });
+  await addTrip(context, vehicleId);
   await addReminder(context, vehicleId, { everyMonths: 6 });
   await addDocument(context, { vehicleId, photos: [receipt] });
 }
@@ -128,6 +130,11 @@ test("a backup made with a photo file missing still restores", async () => {
 test("a backup over the size limit is not written", async () => {
   jest.spyOn(source.fileStore, "getFileSize").mockResolvedValue(1e9);
   await expect(createBackupBytes(source)).rejects.toThrow(/up to 4 GB/);
+});
+
+test("a restore is refused while a trip is recording", async () => {
+  await startRecording(target, listVehicles(target.database)[0].id);
+  await expect(restoreBytes(target, backup)).rejects.toThrow(/Stop it first/);
 });
 
 test("a cancelled backup leaves no file", async () => {

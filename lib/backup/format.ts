@@ -11,8 +11,8 @@ export const ENTRY_NAMES = {
 } as const;
 
 /** Backup and restore share these limits, which keep an archive within plain ZIP's 32-bit fields. */
-export const MAX_ARCHIVE_BYTES = 4_000_000_000;
-export const MAX_ENTRY_COUNT = 60_000;
+const MAX_ARCHIVE_BYTES = 4_000_000_000;
+const MAX_ENTRY_COUNT = 60_000;
 export const MAX_JSON_BYTES = 5_000_000;
 export const CHUNK_BYTES = 256 * 1024;
 

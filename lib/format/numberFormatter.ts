@@ -6,7 +6,7 @@ export const NO_VALUE = "—";
 export type NumberFormatter = ReturnType<typeof createNumberFormatter>;
 
 /** Removes the number from formatted money, since Hermes on iOS has no `formatToParts`. */
-export function getCurrencySymbol(languageTag: string, currency: string): string {
+function getCurrencySymbol(languageTag: string, currency: string): string {
   const options = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
   const zero = new Intl.NumberFormat(languageTag, options).format(0);
   const money = new Intl.NumberFormat(languageTag, { ...options, style: "currency", currency });

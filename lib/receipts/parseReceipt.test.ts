@@ -37,6 +37,16 @@ describe("costs", () => {
       "Diesel 40.00 L 52.00 | Sandwich 4.50 | Total 56.50",
       [52, 40, 1.3],
     ],
+    [
+      "a total rounded to a whole unit",
+      "Volume 25.00 L | Rate 108.86 | Net Total 2722.00",
+      [2722, 25, 108.86],
+    ],
+    [
+      "unlabelled lines that add up to the total",
+      "Pump 4 52.00 | Volume 40.00 L | Baguette 4.50 | Total 56.50",
+      [null, 40, null],
+    ],
     ["one wrong digit", "Volume 31.25 L | Price 1.859 | Total 53.09", [58.09, 31.25, 1.859]],
     [
       "a price in tenths of a cent",

@@ -18,14 +18,35 @@ function isPumpAmount({ value, decimalCount }: CostCandidate): boolean {
   return value >= MIN_AMOUNT && (decimalCount >= 2 || value > MAX_PACKAGE_SIZE);
 }
 
-/** Leaves out item counts, and an unlabelled price whose product with `amount` is near another total. */
+/** True when several unlabelled lines add up to `total`, which then includes more than the fuel. */
+function isSumOfItems(
+  total: CostCandidate,
+  totals: readonly CostCandidate[],
+  amount: number | undefined,
+): boolean {
+  const items = totals.filter(
+    ({ value, decimalCount, evidence, isSpeculative }) =>
+      evidence === EVIDENCE.none &&
+      !isSpeculative &&
+      decimalCount === 2 &&
+      value < total.value &&
+      value !== amount,
+  );
+  return (
+    items.length > 1 &&
+    items.reduce((sum, { value }) => sum + value, 0).toFixed(2) === total.value.toFixed(2)
+  );
+}
+
+/** Leaves out item counts, sums of items, and an unlabelled price whose product with `amount` is near another total. */
 function listPlausibleTotals(totals: readonly CostCandidate[], amount: CostCandidate | undefined) {
   return totals.filter((total) => {
     const product = total.value * (amount?.value ?? 0);
     const isPrice = totals.some(
       (other) => other !== total && Math.abs(product / other.value - 1) < 0.1,
     );
-    return !isPrice && (total.decimalCount > 0 || total.value > MAX_ITEM_COUNT);
+    if (isPrice || isSumOfItems(total, totals, amount?.value)) return false;
+    return total.decimalCount > 0 || total.value > MAX_ITEM_COUNT;
   });
 }
 

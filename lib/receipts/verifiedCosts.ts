@@ -30,11 +30,11 @@ function isPresetProduct(combination: Combination): boolean {
   );
 }
 
-/** True when the total was rounded to a five-cent coin. */
+/** True when the total was rounded to a five-cent coin or, from 100 up, to a whole unit. */
 function isCashRoundedProduct(combination: Combination): boolean {
-  return (
-    getProductError(combination) < 3 * CENT && Math.round(combination.total.value / CENT) % 5 === 0
-  );
+  const { value } = combination.total;
+  if (Number.isInteger(value) && value >= 100) return getProductError(combination) < 0.5 + CENT;
+  return getProductError(combination) < 3 * CENT && Math.round(value / CENT) % 5 === 0;
 }
 
 /** Prices have three decimals. Amounts have two, or three beside a price that ends in 9. */

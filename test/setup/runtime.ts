@@ -13,6 +13,9 @@ const MISSING_IN_HERMES = [
   [Intl.NumberFormat.prototype, "formatToParts formatRange"],
   [Intl.DateTimeFormat.prototype, "formatRange"],
   [Array.prototype, "toSorted"],
+  [Array, "fromAsync"],
+  [Object, "groupBy"],
+  [Map, "groupBy"],
 ] as const;
 
 for (const [owner, names] of MISSING_IN_HERMES) {
