@@ -27,10 +27,10 @@ const config: ExpoConfig = {
     },
     // expo-task-manager delivers fixes through persisted jobs.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
   plugins: [
+    "./plugins/withoutUnusedPermissions",
     [
       "expo-location",
       {
@@ -39,6 +39,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           "Brim uses your location to measure trips with the screen off.",
         locationAlwaysPermission: false,
+        motionUsagePermission: "Brim does not read your motion activity; it measures trips by GPS.",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         isAndroidBackgroundLocationEnabled: false,

@@ -26,6 +26,9 @@ jest.mock("expo-notifications", () => ({
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("expo-location", () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-date-picker", () => ({}));
 jest.mock("@/modules/backup-exclusion");

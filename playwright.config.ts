@@ -43,6 +43,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "e2e" },
+    { name: "bench", testDir: "e2e", testMatch: "*.bench.ts" },
     defineScreenshotProject(390, 844),
     defineScreenshotProject(320, 640),
     defineScreenshotProject(360, 760, 1.3),

@@ -12,8 +12,14 @@ export function createCachingClient(connection: SqliteConnection) {
   function runStatement<Result>(source: string, execute: (statement: SqliteStatement) => Result) {
     const statement = statements.get(source) ?? connection.prepareSync(source);
     statements.delete(source);
-    // A statement that throws is not cached again: its next reset would repeat the old error.
-    const result = execute(statement);
+    let result: Result;
+    try {
+      result = execute(statement);
+    } catch (error) {
+      // expo-sqlite repeats a statement's last error on finalizing, so this cannot wait for eviction.
+      statement.finalizeSync();
+      throw error;
+    }
     statements.set(source, statement);
 
     for (const [oldestSource, oldestStatement] of statements) {

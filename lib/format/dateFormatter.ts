@@ -2,12 +2,18 @@ import type { LocalDate, LocalDateTime, LocalMonth } from "@/lib/dates/localDate
 
 type DateValue = LocalMonth | LocalDate | LocalDateTime;
 
+/** Hermes on iOS ignores the `calendar` option unless the locale names the same calendar. */
+function addGregorianExtension(languageTag: string): string {
+  const [baseTag, ...extensions] = languageTag.split("-u-");
+  return [baseTag, "u-ca-gregory", ...extensions].join("-");
+}
+
 export function createDateFormatter(languageTag: string) {
   /** Wall-clock values are read and printed as UTC, so the device's zone cannot shift them. */
   function createFormat(options: Intl.DateTimeFormatOptions) {
     let format: Intl.DateTimeFormat | undefined;
     return (value: DateValue) => {
-      format ??= new Intl.DateTimeFormat(languageTag, {
+      format ??= new Intl.DateTimeFormat(addGregorianExtension(languageTag), {
         ...options,
         calendar: "gregory",
         timeZone: "UTC",

@@ -12,6 +12,9 @@ import { createPeerConnector } from "./peerConnector";
 import { createRoom, type Room } from "./room";
 import { truncateName } from "./roster";
 
+/** Some headsets send "play" by themselves on connecting, which must not open the microphone. */
+const AUTOPLAY_WINDOW_MS = 5000;
+
 interface SessionParameters extends Pick<SessionContext, "device" | "code" | "emitEvent"> {
   role: "host" | "joiner";
   riderName: string;
@@ -35,6 +38,7 @@ export function createSession(parameters: SessionParameters) {
   };
   let isAudioInterrupted = false;
   let nowMs = 0;
+  let buttonIgnoredUntilMs = 0;
   /** Null while searching. */
   let room: Room | null = null;
 
@@ -87,11 +91,18 @@ export function createSession(parameters: SessionParameters) {
       case "encodedFrame":
         return room?.transmitter.handleEncodedFrame(event.bytes);
       case "talkButton":
+        if (nowMs < buttonIgnoredUntilMs) return room?.transmitter.stopTalking();
         return room?.transmitter.toggleTalking();
       case "audioInterrupted":
         isAudioInterrupted = event.isInterrupted;
         return room?.transmitter.setInterrupted(isAudioInterrupted);
       case "audioRoutesChanged":
+        if (
+          deviceState.audioRoutes.length > 0 &&
+          event.routes.length > deviceState.audioRoutes.length
+        ) {
+          buttonIgnoredUntilMs = nowMs + AUTOPLAY_WINDOW_MS;
+        }
         deviceState.audioRoutes = event.routes;
         deviceState.activeRouteId = event.activeRouteId;
         return;

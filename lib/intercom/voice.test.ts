@@ -140,3 +140,18 @@ test.each([
 
   expect(device.isTransmitting).toBe(expected);
 });
+
+test("the play command of a headset that has just connected does not open the microphone", async () => {
+  const [{ device }] = (await createGroup({ phoneCount: 1 })).phones;
+  for (const routeIds of [["speaker"], ["speaker", "helmet"]]) {
+    device.emitEvent({
+      type: "audioRoutesChanged",
+      routes: routeIds.map((id) => ({ id })),
+      activeRouteId: routeIds.at(-1),
+    });
+  }
+
+  device.emitEvent({ type: "talkButton" });
+
+  expect(device.isTransmitting).toBe(false);
+});

@@ -39,7 +39,7 @@ describe("costs", () => {
     ],
     [
       "a total rounded to a whole unit",
-      "Volume 25.00 L | Rate 108.86 | Net Total 2722.00",
+      "Volume 25.00 L | Rate 108.86 | Total 2722.00",
       [2722, 25, 108.86],
     ],
     [

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { dependencies } from "@/package.json";
+
+import { checkAndroidPermissions, checkIosPermissions } from "./permissions";
 import { findFiles, runTool } from "./runTool";
 
 const PREBUILD_INPUTS = ["package.json", "app.config.ts", "assets", "modules", "plugins"];
@@ -29,6 +32,13 @@ function checkAutolinking(): void {
   }
 }
 
+function listLibraryManifests(): string[] {
+  const packageManifests = Object.keys(dependencies).map(
+    (name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`,
+  );
+  return [...packageManifests.filter(existsSync), ...findFiles("modules", "AndroidManifest.xml")];
+}
+
 /** Generates both native projects in a temporary copy, which leaves android/ and ios/ untouched. */
 export function checkNativeProjects(): void {
   const projectDirectory = mkdtempSync(path.join(tmpdir(), "brim-prebuild-"));
@@ -42,15 +52,16 @@ export function checkNativeProjects(): void {
     );
     runTool(["expo", "prebuild", "--no-install"], projectDirectory);
 
-    const manifest = readFileSync(
-      path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"),
-      "utf8",
+    const manifestPath = path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml");
+    assert.match(
+      readFileSync(manifestPath, "utf8"),
+      /android:allowBackup="false".*android:dataExtractionRules=/,
     );
-    assert.match(manifest, /android:allowBackup="false"/);
-    assert.match(manifest, /android:dataExtractionRules=/);
+    checkAndroidPermissions([manifestPath, ...listLibraryManifests()]);
+    checkIosPermissions(path.join(projectDirectory, "ios/Brim"));
   } finally {
     rmSync(projectDirectory, { recursive: true });
   }
   checkAutolinking();
-  console.log("prebuild and autolinking: both platforms pass");
+  console.log("prebuild, permissions and autolinking: both platforms pass");
 }

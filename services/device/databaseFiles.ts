@@ -6,10 +6,11 @@ import type { DatabaseFiles } from "../databaseFiles";
 export const deviceDatabaseFiles: DatabaseFiles = {
   async openFile(uri) {
     const sqlitePath = decodeURIComponent(uri.replace("file://", ""));
+    // expo-sqlite parses its directory as a URI, while `attach` and `vacuum into` take a path.
     const connection = await openDatabaseAsync(
-      Paths.basename(sqlitePath),
+      encodeURIComponent(Paths.basename(uri)),
       { useNewConnection: true },
-      Paths.dirname(sqlitePath),
+      Paths.dirname(uri),
     );
     return { connection, sqlitePath, closeFile: () => connection.closeAsync() };
   },

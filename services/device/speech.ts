@@ -2,8 +2,14 @@ import * as ExpoSpeech from "expo-speech";
 
 import type { Speech } from "../speech";
 
-export const deviceSpeech: Speech = {
+const SPEECH_OPTIONS: ExpoSpeech.SpeechOptions = {
   // The app's strings are English, whatever the phone's language.
-  speakText: (text) => ExpoSpeech.speak(text, { language: "en" }),
+  language: "en",
+  // iOS silences an app's default audio session while the phone is locked or on silent.
+  useApplicationAudioSession: false,
+};
+
+export const deviceSpeech: Speech = {
+  speakText: (text) => ExpoSpeech.speak(text, SPEECH_OPTIONS),
   stopSpeaking: () => void ExpoSpeech.stop(),
 };
