@@ -53,7 +53,7 @@ export function IconCardSelect<Value>({
             tone={isSelected ? "brand" : "neutral"}
             variant={isSelected ? "selected" : "outlined"}
             onPress={() => onChange(option.value)}
-            style={columnCount === 3 ? styles.third : styles.quarter}
+            style={columnCount === 3 && styles.third}
           />
         );
       })}
@@ -64,12 +64,12 @@ export function IconCardSelect<Value>({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    flexBasis: 0,
+    // A long or enlarged label widens its card instead of breaking.
+    minWidth: "20%",
     alignItems: "center",
     gap: spacing.xs,
-    paddingHorizontal: 0,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 10,
   },
-  third: { flexBasis: "30%" },
-  quarter: { flexBasis: "22%" },
+  third: { minWidth: "30%" },
 });
