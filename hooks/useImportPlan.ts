@@ -1,0 +1,38 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+
+import { type ImportChoices, previewImport } from "@/commands/importPreview";
+import { VEHICLE_MAKES } from "@/constants/vehicleMakes";
+import type { ImportSource } from "@/lib/import/source";
+
+import { useAppInstance } from "./useAppInstance";
+import { useLocalization } from "./useLocalization";
+import { useSettings } from "./useSettings";
+
+/** A file that has been read and awaits the user's confirmation. */
+export interface ImportDraft {
+  /** Changes whenever `source` does, which is too large to be a query key. */
+  id: string;
+  fileName: string;
+  source: ImportSource;
+  choices: ImportChoices;
+}
+
+/** While a changed choice is worked out, the previous plan stays as placeholder data. */
+export function useImportPlan({ id, source, choices }: ImportDraft) {
+  const { services, database } = useAppInstance();
+  const context = {
+    ...services,
+    ...useLocalization(),
+    database,
+    settings: useSettings(),
+    vehicleMakes: VEHICLE_MAKES,
+  };
+  return useQuery({
+    queryKey: ["importPlan", id, choices],
+    queryFn: () => previewImport(context, source, choices),
+    placeholderData: keepPreviousData,
+    staleTime: "static",
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
