@@ -1,4 +1,5 @@
 import { listComparableRecords, listVehicleIdsWithRecord } from "@/db/comparableRecords";
+import type { Database } from "@/db/database";
 import type { Vehicle } from "@/db/schema/vehicles";
 import { listVehicles } from "@/db/vehicles";
 import { toLocalDate } from "@/lib/dates/localDate";
@@ -17,7 +18,7 @@ import { extendFuelSystem, inferFuelSystem } from "@/lib/import/plan/tanks";
 import { describeMissingFields, type Problem, sortProblems } from "@/lib/import/problems";
 import { readRecords } from "@/lib/import/readRecords";
 import { readSource } from "@/lib/import/readSource";
-import type { ImportRecord } from "@/lib/import/records";
+import type { FileRecord, ImportRecord } from "@/lib/import/records";
 import { type ImportSource, listMissingFields } from "@/lib/import/source";
 import { MAX_NAME_LENGTH } from "@/lib/input/fieldSchemas";
 import type { VehicleInput } from "@/lib/vehicles/vehicleForm";
@@ -84,32 +85,33 @@ export async function readImportFile(
   return readSource(await fileStore.readBytes(file.uri), translate);
 }
 
-/** The vehicle with the same name. Without a name, or among namesakes, the one that has the records at either end of the file. */
+/** The vehicles that already have most of the records at either end of the file. */
+function listRecordOwners(database: Database, records: FileRecord[], candidates: Vehicle[]) {
+  return [records.slice(0, MATCH_SAMPLE_COUNT), records.slice(-MATCH_SAMPLE_COUNT)].flatMap(
+    (sample) => {
+      const ownerIds = sample.flatMap((record) => listVehicleIdsWithRecord(database, record));
+      return candidates.filter(
+        ({ id }) => ownerIds.filter((ownerId) => ownerId === id).length > sample.length / 2,
+      );
+    },
+  );
+}
+
+/** Matches by name and by records, which also finds a vehicle that was renamed after an earlier import. */
 function findMatchingVehicle(
-  { database }: PreviewContext,
+  database: Database,
   { key, records }: FileVehicle,
   candidates: Vehicle[],
 ) {
-  const fillUps = records.filter(({ kind }) => kind === "fuel");
-  const paidRecords = (fillUps.length > 0 ? fillUps : records).filter(
-    ({ totalMilli }) => totalMilli > 0,
+  // Two vehicles can have equal tolls, so records without an odometer identify only an unnamed one.
+  const readings = records.filter(({ odometerKm }) => odometerKm);
+  const owners = listRecordOwners(
+    database,
+    readings.length === 0 && key === "" ? records : readings,
+    candidates,
   );
-  const evidence = paidRecords.length > 0 ? paidRecords : records;
-
-  const owners = [
-    evidence.slice(0, MATCH_SAMPLE_COUNT),
-    evidence.slice(-MATCH_SAMPLE_COUNT),
-  ].flatMap((sample) => {
-    const ownerIds = sample.flatMap((record) => listVehicleIdsWithRecord(database, record));
-    return candidates.filter(
-      ({ id }) => ownerIds.filter((ownerId) => ownerId === id).length > sample.length / 2,
-    );
-  });
   const namesakes = candidates.filter(({ name }) => toVehicleKey(name) === key);
-  // Two vehicles of a fleet can have equal costs, so records alone identify only an unnamed one.
-  return key === ""
-    ? owners[0]
-    : (namesakes.find((vehicle) => owners.includes(vehicle)) ?? namesakes[0]);
+  return namesakes.find((vehicle) => owners.includes(vehicle)) ?? namesakes[0] ?? owners[0];
 }
 
 function describeVehicle(
@@ -145,14 +147,15 @@ function planVehicles(
   choices: ImportChoices,
 ) {
   const { database, translate } = context;
+  const vehicleChoices = choices.vehicles ?? {};
   let candidates = listVehicles(database);
 
   return fileVehicles.map((fileVehicle) => {
     const { key, profile } = fileVehicle;
-    const choice = new Map(Object.entries(choices.vehicles ?? {})).get(key);
+    const choice = Object.hasOwn(vehicleChoices, key) ? vehicleChoices[key] : undefined;
     const target =
       choice?.targetId === undefined
-        ? findMatchingVehicle(context, fileVehicle, candidates)
+        ? findMatchingVehicle(database, fileVehicle, candidates)
         : candidates.find(({ id }) => id === choice.targetId);
     candidates = candidates.filter((candidate) => candidate !== target);
 

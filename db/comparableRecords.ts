@@ -45,14 +45,20 @@ export function listComparableRecords(database: Database, vehicleId: string): Co
   ];
 }
 
-/** The ids of the vehicles that have a record of the same kind, day and total as `record`. */
+/** The ids of the vehicles that have a record of the same kind, day, total and odometer as `record`. */
 export function listVehicleIdsWithRecord(database: Database, record: FileRecord): string[] {
   const { table, totalMilli } = SOURCES[record.kind];
   const day = getDatePart(record.date);
   return database
     .selectDistinct({ vehicleId: table.vehicleId })
     .from(table)
-    .where(and(sql`date between ${day} and ${`${day}T24`}`, eq(totalMilli, record.totalMilli)))
+    .where(
+      and(
+        sql`date between ${day} and ${`${day}T24`}`,
+        eq(totalMilli, record.totalMilli),
+        record.odometerKm ? sql`abs(odometer_km - ${record.odometerKm}) < 1` : undefined,
+      ),
+    )
     .all()
     .map(({ vehicleId }) => vehicleId);
 }

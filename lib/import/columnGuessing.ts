@@ -7,19 +7,28 @@ import { parseNumberCell } from "./cells/numbers";
 import { countReversals, findMedian, groupItems } from "./collections";
 import type { CsvRow } from "./csvRows";
 import { findHeaderMeaning, type HeaderMeaning } from "./headerNames";
-import { type ColumnMapping, type Columns, getCell, type Table } from "./source";
+import {
+  type ColumnMapping,
+  type Columns,
+  getCell,
+  hasContent,
+  isAssignableField,
+  type Table,
+} from "./source";
 
 const SAMPLE_ROW_COUNT = 200;
 const MAX_ODOMETER_REVERSAL_RATIO = 0.2;
 const MIN_SPREAD_ROW_COUNT = 5;
 
+type HeaderIndexes = Partial<Record<HeaderMeaning, number>>;
+
 /** The index of the closest header for each meaning. */
-export function matchHeaders(header: readonly string[]): Partial<Record<HeaderMeaning, number>> {
+export function matchHeaders(header: readonly string[]): HeaderIndexes {
   const matches = header.flatMap((name, index) => {
     const match = name === "" ? null : findHeaderMeaning(name);
     return match ? [{ ...match, index }] : [];
   });
-  const indexes: Partial<Record<HeaderMeaning, number>> = {};
+  const indexes: HeaderIndexes = {};
   for (const { meaning, index } of matches.sort((first, second) => first.rank - second.rank)) {
     indexes[meaning] ??= index;
   }
@@ -38,7 +47,7 @@ function listCellValues(row: CsvRow, index: number | undefined): number[] {
 }
 
 /** Each vehicle's odometer moves one way through the file; trip distances go up and down. */
-function isOdometerColumn(rows: CsvRow[], index: number, vehicleIndex?: number): boolean {
+function isOdometerColumn(rows: CsvRow[], index?: number, vehicleIndex?: number): boolean {
   let reversalCount = 0;
   for (const vehicleRows of groupItems(rows, (row) => getCell(row, vehicleIndex)).values()) {
     const values = vehicleRows.map((row) => Math.max(...listCellValues(row, index)));
@@ -56,7 +65,7 @@ function measureSpread(values: number[]): number {
 }
 
 /** A unit price stays level while the amount varies. With few rows, it is the smaller number. */
-function isUnitPriceColumn(rows: CsvRow[], index: number, amountIndex?: number): boolean {
+function isUnitPriceColumn(rows: CsvRow[], index?: number, amountIndex?: number): boolean {
   const pairs = rows
     .map((row) => ({
       price: Math.min(...listCellValues(row, index)),
@@ -71,70 +80,78 @@ function isUnitPriceColumn(rows: CsvRow[], index: number, amountIndex?: number):
   return measureSpread(prices) < measureSpread(ratios);
 }
 
-function resolveTypeColumn(rows: CsvRow[], index: number): Columns {
-  if (hasMostly(rows, index, isFillLevel)) return { isFull: index };
-  if (rows.some((row) => findRecordKind(getCell(row, index)))) return { recordKind: index };
-  return hasMostly(rows, index, (cell) => findFuelType(cell) !== null) ? { fuelType: index } : {};
+/** What a column named "Type" holds: "Partial", "Service" or "Diesel". */
+function findTypeField(rows: CsvRow[], index?: number) {
+  if (hasMostly(rows, index, isFillLevel)) return "isFull";
+  if (rows.some((row) => findRecordKind(getCell(row, index)))) return "recordKind";
+  return hasMostly(rows, index, (cell) => findFuelType(cell) !== null) ? "fuelType" : null;
 }
 
-/** Guesses what a table holds from its headers, and from its cells where a header is vague. */
-export function guessColumns(table: Table): ColumnMapping {
-  const rows = table.rows.slice(0, SAMPLE_ROW_COUNT);
-  const {
-    vaguePrice,
-    vagueAmount,
-    vagueDistance,
-    vagueFuel,
-    vagueType,
-    description,
-    ignored,
-    day,
-    month,
-    year,
-    ...namedColumns
-  } = matchHeaders(table.header);
-  const columns: Columns = namedColumns;
+/** Where headers share a meaning, a column with content is preferred. */
+function matchTableHeaders({ header, rows }: Table): HeaderIndexes {
+  const namesWithContent = header.map((name, index) => (hasContent(rows, index) ? name : ""));
+  return { ...matchHeaders(header), ...matchHeaders(namesWithContent) };
+}
 
-  if (columns.date === undefined) {
-    const dateIndex = table.header.findIndex((_, index) => hasMostly(rows, index, isDateCell));
-    Object.assign(columns, dateIndex >= 0 ? { date: dateIndex } : { day, month, year });
-  }
+function guessDateColumns(
+  { header, rows }: Table,
+  { date, day, month, year }: HeaderIndexes,
+): Columns {
+  const index =
+    date ?? header.findIndex((_, columnIndex) => hasMostly(rows, columnIndex, isDateCell));
+  return index >= 0 ? { date: index } : { day, month, year };
+}
 
+/** The columns that mean the same in a table of fill-ups and in one of costs. */
+function guessSharedColumns(table: Table, indexes: HeaderIndexes): Columns {
+  const { rows } = table;
+  const { vagueFuel, vagueDistance, vagueType } = indexes;
+  const { day, month, year, ...columns }: Columns = Object.fromEntries(
+    Object.entries(indexes).filter(([meaning]) => isAssignableField(meaning)),
+  );
   const isFuelNumeric = hasMostly(
     rows,
     vagueFuel,
     (cell) => parseNumberCell(cell, "point") !== null,
   );
   columns[isFuelNumeric ? "amount" : "fuelType"] ??= vagueFuel;
+  const isOdometer =
+    columns.odometer === undefined && isOdometerColumn(rows, vagueDistance, columns.vehicle);
+  columns[isOdometer ? "odometer" : "tripDistance"] ??= vagueDistance;
+  const typeField = findTypeField(rows, vagueType);
+  if (typeField) columns[typeField] ??= vagueType;
+  return { ...columns, ...guessDateColumns(table, indexes) };
+}
 
-  if (vagueDistance !== undefined) {
-    const isOdometer =
-      columns.odometer === undefined && isOdometerColumn(rows, vagueDistance, columns.vehicle);
-    columns[isOdometer ? "odometer" : "tripDistance"] ??= vagueDistance;
-  }
+function hasFuelColumn(columns: Columns, { vagueAmount, vaguePrice }: HeaderIndexes): boolean {
+  const { amount, unitPrice, isFull, isPartial, fuelType, total } = columns;
+  const hasAmountBesideCost = vagueAmount !== undefined && (total ?? vaguePrice) !== undefined;
+  return (
+    hasAmountBesideCost || (amount ?? unitPrice ?? isFull ?? isPartial ?? fuelType) !== undefined
+  );
+}
 
-  const typeColumns = vagueType === undefined ? {} : resolveTypeColumn(rows, vagueType);
-  const { amount, unitPrice, isFull, isPartial, fuelType } = { ...typeColumns, ...columns };
-  const hasAmountBesideCost =
-    vagueAmount !== undefined && (columns.total ?? vaguePrice) !== undefined;
-  const hasFuelColumn =
-    hasAmountBesideCost ||
-    (amount ?? unitPrice ?? isFull ?? isPartial ?? fuelType ?? typeColumns.fuelType) !== undefined;
-  const type = columns.type ?? description ?? vagueType ?? columns.title;
-  if (!hasFuelColumn && type !== undefined) {
+/** Guesses what a table holds from its headers, and from its cells where a header is vague. */
+export function guessColumns({ header, rows: allRows }: Table): ColumnMapping {
+  const rows = allRows.slice(0, SAMPLE_ROW_COUNT);
+  const indexes = matchTableHeaders({ header, rows });
+  const { vaguePrice, vagueAmount, vagueType, description } = indexes;
+  const columns = guessSharedColumns({ header, rows }, indexes);
+
+  const type = columns.type ?? vagueType ?? description ?? columns.title;
+  if (type !== undefined && !hasFuelColumn(columns, indexes)) {
     const total = columns.total ?? vaguePrice ?? vagueAmount;
-    const title = columns.title ?? description;
-    return { kind: "cost", columns: { ...typeColumns, ...columns, type, total, title } };
+    return {
+      kind: "cost",
+      columns: { ...columns, type, total, title: columns.title ?? description },
+    };
   }
 
-  columns[amount === undefined ? "amount" : "total"] ??= vagueAmount;
-  if (vaguePrice !== undefined) {
-    const isUnitPrice =
-      columns.total !== undefined ||
-      (unitPrice === undefined && isUnitPriceColumn(rows, vaguePrice, columns.amount));
-    columns[isUnitPrice ? "unitPrice" : "total"] ??= vaguePrice;
-  }
+  columns[columns.amount === undefined ? "amount" : "total"] ??= vagueAmount;
+  const isUnitPrice =
+    columns.total !== undefined ||
+    (columns.unitPrice === undefined && isUnitPriceColumn(rows, vaguePrice, columns.amount));
+  columns[isUnitPrice ? "unitPrice" : "total"] ??= vaguePrice;
   columns.notes ??= description;
-  columns.fuelType ??= typeColumns.fuelType;
-  return { kind: "fuel", columns: { ...typeColumns, ...columns } };
+  return { kind: "fuel", columns };
 }

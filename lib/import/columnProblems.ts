@@ -1,13 +1,12 @@
-import { isBlank } from "./cells/keywords";
 import { groupItems } from "./collections";
 import { findHeaderMeaning } from "./headerNames";
 import type { Problem } from "./problems";
 import {
   type Field,
   FIELDS_BY_KIND,
-  getCell,
   getFieldHeader,
   getFieldText,
+  hasContent,
   type ImportSource,
   type SourceTable,
 } from "./source";
@@ -24,8 +23,6 @@ function listUsedIndexes({ kind, columns }: SourceTable) {
   return fields.map((field) => columns[field]);
 }
 
-const hasContent = (cell: string) => !isBlank(cell) && !/^(0([.,]0+)?|no|false)$/i.test(cell);
-
 /** Tables that share a header, as the fuels of a Drivvo row do, count as one. */
 function reportUnusedColumns(tables: SourceTable[]): Problem[] {
   const names = [...groupItems(tables, ({ header }) => header)].flatMap(
@@ -34,10 +31,7 @@ function reportUnusedColumns(tables: SourceTable[]): Problem[] {
       const { rows } = sharingTables[0];
       return header
         .map((name, index) => name || `#${index + 1}`)
-        .filter(
-          (_, index) =>
-            !usedIndexes.includes(index) && rows.some((row) => hasContent(getCell(row, index))),
-        );
+        .filter((_, index) => !usedIndexes.includes(index) && hasContent(rows, index));
     },
   );
   const value = [...new Set(names)].sort().join(", ");

@@ -66,7 +66,13 @@ export function createCostReader(table: SourceTable, fields: FieldReader) {
       isService:
         table.kind === "service" || (table.kind !== "expense" && category === null && namesService),
       category: category ?? "other",
-      types: [...type.serviceTypes, ...title.builtInTypes],
+      // Wipers filed under "Service" must not reset the general service reminder.
+      types: [
+        ...type.serviceTypes.filter(
+          (name) => name !== "generalService" || title.builtInTypes.length === 0,
+        ),
+        ...title.builtInTypes,
+      ],
     };
   }
 
@@ -74,7 +80,10 @@ export function createCostReader(table: SourceTable, fields: FieldReader) {
     const { isService, category, types } = classifyRow(row);
     const { day } = fields.readDate(row);
     const total = readTotal(row);
-    if (total === null) fields.reportProblem(row, "missingCost", "total");
+    if (total === null) {
+      fields.checkMissingNumber(row, "total", { isDerivable: false });
+      fields.reportProblem(row, "missingCost", "total");
+    }
     const record = {
       line: row.line,
       vehicleName: fields.readText(row, "vehicle") ?? "",

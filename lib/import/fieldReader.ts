@@ -81,11 +81,21 @@ export function createFieldReader(
   function createNumberReader(field: keyof typeof MAX_VALUES) {
     const separator = findColumnSeparator(table, field) ?? conventions.decimalSeparator;
     return (row: CsvRow): number | null => {
-      const cell = getText(row, field);
-      const value = parseNumberCell(cell, separator);
-      if (value === null ? isBlank(cell) : value <= MAX_VALUES[field]) return value;
-      throw new SkippedRowError({ cause: "invalidNumber", ...describeCell(row, field) });
+      const value = parseNumberCell(getText(row, field), separator);
+      return value !== null && value <= MAX_VALUES[field] ? value : null;
     };
+  }
+
+  /** Call it for a field that gave no number. Unless its cell is blank, the row is reported or skipped. */
+  function checkMissingNumber(
+    row: CsvRow,
+    field: Field,
+    { isDerivable }: { isDerivable: boolean },
+  ) {
+    if (isBlank(getText(row, field))) return;
+    if (!isDerivable)
+      throw new SkippedRowError({ cause: "invalidNumber", ...describeCell(row, field) });
+    reportProblem(row, "derivedNumber", field);
   }
 
   function createDistanceReader(field: "odometer" | "tripDistance") {
@@ -128,6 +138,7 @@ export function createFieldReader(
     readText,
     readDate,
     createNumberReader,
+    checkMissingNumber,
     createDistanceReader,
     createFlagReader,
   };

@@ -1,4 +1,5 @@
 import { type DispensedFuel, getAmountUnit } from "@/lib/fuel/fuelTypes";
+import { MAX_AMOUNT } from "@/lib/input/fieldSchemas";
 import { toMilli } from "@/lib/units/money";
 
 import { findFuelType } from "./cells/fuelNames";
@@ -50,9 +51,16 @@ function createFuelCostReader(table: SourceTable, fields: FieldReader, options: 
 
   return (row: CsvRow) => {
     const total = readTotal(row);
-    const unitPrice = (readUnitPrice(row) ?? 0) / priceDivisor;
-    const amount = readAmount(row) || (total && unitPrice ? total / unitPrice : 0);
-    if (amount === 0) throw new SkippedRowError({ cause: "missingAmount" });
+    const statedPrice = readUnitPrice(row);
+    const statedAmount = readAmount(row);
+    const isDerivable = [total, statedPrice, statedAmount].filter(Boolean).length === 2;
+    if (statedAmount === null) fields.checkMissingNumber(row, "amount", { isDerivable });
+    if (statedPrice === null) fields.checkMissingNumber(row, "unitPrice", { isDerivable });
+    if (total === null) fields.checkMissingNumber(row, "total", { isDerivable });
+
+    const unitPrice = (statedPrice ?? 0) / priceDivisor;
+    const amount = statedAmount || (total && unitPrice ? total / unitPrice : 0);
+    if (amount === 0 || amount > MAX_AMOUNT) throw new SkippedRowError({ cause: "missingAmount" });
 
     if (total === null) {
       if (unitPrice === 0) fields.reportProblem(row, "missingCost", "total");

@@ -27,6 +27,7 @@ const OUTCOMES_BY_CAUSE = {
   unorderedOdometer: "review",
   repeatedOdometer: "review",
   invalidOdometer: "note",
+  derivedNumber: "note",
   missingCost: "note",
   costMismatch: "note",
   invalidFlag: "note",

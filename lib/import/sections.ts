@@ -8,6 +8,8 @@ import { getCell, type Table } from "./source";
 
 const MAX_HEADER_INDEX = 50;
 const MIN_RECORD_CELL_COUNT = 3;
+/** Excludes comments such as "# Exported: 2026-01-05". */
+const SECTION_MARKER = /^#[^:]+$/;
 
 /** A table under a marker row such as "## Log". Rows before any marker have an empty name. */
 export interface Section extends Table {
@@ -70,7 +72,7 @@ export function splitSections(rows: CsvRow[]): Section[] {
   ];
   for (const row of rows) {
     const firstCell = getCell(row, 0);
-    if (firstCell.startsWith("#") && listFilledCells(row).length === 1) {
+    if (SECTION_MARKER.test(firstCell) && listFilledCells(row).length === 1) {
       groups.push({ name: firstCell.replace(/^#+\s*/, ""), line: row.line, rows: [] });
     } else {
       groups.at(-1)?.rows.push(row);

@@ -1,6 +1,7 @@
 import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
 import type { DistanceUnit } from "@/lib/units/units";
 
+import { isBlank } from "./cells/keywords";
 import type { QuantityUnit } from "./cells/units";
 import type { CsvRow } from "./csvRows";
 import type { Problem } from "./problems";
@@ -94,8 +95,22 @@ export interface ImportSource {
   problems: Problem[];
 }
 
+export function isAssignableField(name: string): boolean {
+  return Object.values(FIELDS_BY_KIND)
+    .flat()
+    .some((field) => field === name);
+}
+
 export function getCell(row: CsvRow | undefined, index: number | undefined): string {
   return index === undefined ? "" : (row?.cells[index] ?? "");
+}
+
+/** False for a column of only blanks, zeros and noes. */
+export function hasContent(rows: readonly CsvRow[], index: number): boolean {
+  return rows.some((row) => {
+    const cell = getCell(row, index);
+    return !isBlank(cell) && !/^(0([.,]0+)?|no|false)$/i.test(cell);
+  });
 }
 
 export function getFieldText(table: SourceTable, row: CsvRow, field: Field): string {

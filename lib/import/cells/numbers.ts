@@ -8,8 +8,7 @@ const GROUPING_SEPARATORS = { point: [","], comma: ["."] } as const;
 const MAX_NUMBER_LENGTH = 40;
 
 const CURRENCY = `[a-z]{0,2}[$¢£¥₠-₿৳฿]|rs|rp|rm|tk|kr|zł|kč|ft|lei|руб|円|元|euros?|${CURRENCIES.map(({ code }) => code).join("|")}`;
-const UNIT =
-  "kms?|mi|miles?|l|ltrs?|lit(?:re|er)s?|(?:us |uk |imp )?gal(?:lon)?s?|kwh|kg|m[3³]|км|л";
+const UNIT = "kms?|mi|miles?|l|ltrs?|lit(?:re|er)s?|(?:us |uk |imp )?gal(?:lon)?s?|kwh|kg|m3|км|л";
 const PREFIX = new RegExp(`^(?:'|(?:${CURRENCY})\\.?)`, "i");
 const SUFFIX = new RegExp(`(?:${CURRENCY})?\\s*(?:/?(?:${UNIT}))?\\.?$`, "i");
 
@@ -25,8 +24,15 @@ export function parseNumberCell(cell: string, separator: DecimalSeparator): numb
   if (cell === "" || cell.length > MAX_NUMBER_LENGTH) return null;
   if (PLAIN_NUMBER.test(cell)) return Number(cell);
   if (EXPONENT_NUMBER.test(cell)) return Number(cell.replace(",", "."));
-  const digits = /[^\d.,]/.test(cell) ? cell.replace(PREFIX, "").replace(SUFFIX, "") : cell;
+  const digits = /[^\d.,]/.test(cell)
+    ? cell.normalize("NFKC").replace(PREFIX, "").replace(SUFFIX, "")
+    : cell;
   return parseNumber(digits, GROUPING_SEPARATORS[separator]);
+}
+
+/** An app's numeric code, or -1 when `cell` has none. */
+export function parseCodeCell(cell: string): number {
+  return parseNumberCell(cell, "point") ?? -1;
 }
 
 /**

@@ -61,9 +61,11 @@ function shiftColumns(columns: Columns, offset: number): Columns {
 }
 
 /** The index of the odometer column, or undefined when the columns are not in Drivvo's order. */
-function findOffset({ rows }: Section): number | undefined {
-  return [0, 1].find((offset) =>
-    rows.slice(0, 10).some((row) => isDateCell(getCell(row, offset + DATE_INDEX))),
+function findOffset({ header, rows }: Section): number | undefined {
+  return [0, 1].find(
+    (offset) =>
+      matchHeaders(header).date === offset + DATE_INDEX ||
+      rows.slice(0, 10).some((row) => isDateCell(getCell(row, offset + DATE_INDEX))),
   );
 }
 

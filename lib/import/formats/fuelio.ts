@@ -2,7 +2,7 @@ import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
 import { type DistanceUnit, LITRES_PER_UNIT } from "@/lib/units/units";
 
 import { isAffirmative } from "../cells/flags";
-import { parseNumberCell } from "../cells/numbers";
+import { parseCodeCell, parseNumberCell } from "../cells/numbers";
 import { findQuantityUnit, isVolumeUnit, type QuantityUnit } from "../cells/units";
 import { guessColumns } from "../columnGuessing";
 import type { CsvRow } from "../csvRows";
@@ -34,15 +34,14 @@ const COST_CATEGORIES: Record<number, string> = {
   31: "Insurance",
 };
 
-const parseCode = (cell: string) => parseNumberCell(cell, "point") ?? -1;
-const decodeFuel = (cell: string) => FUELS[Math.floor(parseCode(cell) / 100)];
+const decodeFuel = (cell: string) => FUELS[Math.floor(parseCodeCell(cell) / 100)];
 
 function readVehicle(section: Section | undefined) {
   const getValue = (name: string) =>
-    getCell(section?.rows[0], section && findColumn(section, name));
+    getCell(section?.rows.at(-1), section && findColumn(section, name));
 
   function readTank(tankNumber: number, unitColumn: string) {
-    const unit = FUEL_UNITS[parseCode(getValue(unitColumn))] ?? null;
+    const unit = FUEL_UNITS[parseCodeCell(getValue(unitColumn))] ?? null;
     const capacity = parseNumberCell(getValue(`Tank${tankNumber}Capacity`), "point");
     return {
       unit,
@@ -56,15 +55,15 @@ function readVehicle(section: Section | undefined) {
     name: getValue("Name"),
     make: getValue("Make"),
     plate: getValue("Plate"),
-    distanceUnit: DISTANCE_UNITS[parseCode(getValue("DistUnit"))],
-    tanks: parseCode(getValue("TankCount")) === 2 ? tanks : tanks.slice(0, 1),
+    distanceUnit: DISTANCE_UNITS[parseCodeCell(getValue("DistUnit"))],
+    tanks: parseCodeCell(getValue("TankCount")) === 2 ? tanks : tanks.slice(0, 1),
   };
 }
 
 function describeLog(log: Section, { tanks }: ReturnType<typeof readVehicle>): SourceTable {
   const { columns } = guessColumns(log);
   const tankColumn = findColumn(log, "TankNumber");
-  const getTankIndex = (row: CsvRow) => (parseCode(getCell(row, tankColumn)) === 2 ? 1 : 0);
+  const getTankIndex = (row: CsvRow) => (parseCodeCell(getCell(row, tankColumn)) === 2 ? 1 : 0);
   // The header of the volume column describes the first tank only.
   const units = [
     tanks[0]?.unit ?? findQuantityUnit(log.header[columns.amount ?? -1] ?? ""),
@@ -82,7 +81,7 @@ function describeLog(log: Section, { tanks }: ReturnType<typeof readVehicle>): S
     decoders: {
       amountUnit: (_, row) => units[getTankIndex(row)] ?? "",
       fuelType: (cell, row) =>
-        ADBLUE_CODES.includes(parseCode(cell))
+        ADBLUE_CODES.includes(parseCodeCell(cell))
           ? "AdBlue"
           : (decodeFuel(cell) ?? tanks[getTankIndex(row)]?.fuelType ?? ""),
     },
@@ -93,7 +92,10 @@ function describeCosts(costs: Section, categories: Section | undefined): SourceT
   const idColumn = categories && findColumn(categories, "CostTypeID");
   const nameColumn = categories && findColumn(categories, "Name");
   const categoryNames = new Map(
-    categories?.rows.map((row) => [parseCode(getCell(row, idColumn)), getCell(row, nameColumn)]),
+    categories?.rows.map((row) => [
+      parseCodeCell(getCell(row, idColumn)),
+      getCell(row, nameColumn),
+    ]),
   );
   const templateColumn = findColumn(costs, "isTemplate");
   return {
@@ -109,7 +111,8 @@ function describeCosts(costs: Section, categories: Section | undefined): SourceT
       recordKind: findColumn(costs, "isIncome"),
     },
     decoders: {
-      type: (cell) => COST_CATEGORIES[parseCode(cell)] ?? categoryNames.get(parseCode(cell)) ?? "",
+      type: (cell) =>
+        COST_CATEGORIES[parseCodeCell(cell)] ?? categoryNames.get(parseCodeCell(cell)) ?? "",
       recordKind(cell, row) {
         if (isAffirmative(getCell(row, templateColumn))) return "template";
         return isAffirmative(cell) ? "income" : "";
@@ -122,7 +125,7 @@ function describeCosts(costs: Section, categories: Section | undefined): SourceT
 export function recognizeFuelio(sections: Section[]): ImportSource | null {
   const findSection = (...names: string[]) =>
     sections.find((section) => hasColumns(section, names));
-  const log = findSection("Odo", "Full", "Price", "City", "Missed");
+  const log = findSection("Full", "Price", "latitude", "Missed");
   const costs = findSection("CostTitle", "CostTypeID");
   if (!log && !costs) return null;
 

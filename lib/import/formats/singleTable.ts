@@ -1,3 +1,4 @@
+import { parseCodeCell } from "../cells/numbers";
 import { guessColumns } from "../columnGuessing";
 import { findColumn, hasColumns } from "../sections";
 import type { Decoders, Field, FormatName, ImportSource, MappingKind, Table } from "../source";
@@ -16,7 +17,7 @@ interface TableFormat extends Pick<ImportSource, "quantityUnit"> {
 function createCodeDecoder(codesByText: Record<string, number[]>) {
   const entries = Object.entries(codesByText);
   return (cell: string) =>
-    entries.find(([, codes]) => codes.includes(parseInt(cell, 10)))?.[0] ?? cell;
+    entries.find(([, codes]) => codes.includes(parseCodeCell(cell)))?.[0] ?? cell;
 }
 
 /** Fill-up types are 0 invalid, 1 full, 2 partial and 3 first. Types 0 and 3 restart the chain. */
