@@ -10,7 +10,7 @@ import { createStagingArea } from "@/db/staging";
 import { getVehicle } from "@/db/vehicles";
 import { listTanks } from "@/lib/fuel/fuelTypes";
 import { computeIntervals } from "@/lib/fuel/intervals";
-import { memoizeParser } from "@/lib/import/collections";
+import { memoizeResults } from "@/lib/import/collections";
 import { type ImportRecord, listChains } from "@/lib/import/records";
 import { isBuiltInServiceType, resolveServiceType } from "@/lib/service/serviceTypes";
 import { normalizeText } from "@/lib/text/search";
@@ -31,7 +31,7 @@ function createPaymentMethodResolver({ database, generateId }: CommandContext) {
   );
   const newMethods: { id: string; name: string }[] = [];
   return {
-    resolveId: memoizeParser((name) => {
+    resolveId: memoizeResults((name) => {
       const existingId = idsByName.get(normalizeText(name));
       if (existingId !== undefined) return existingId;
       const id = generateId();
@@ -74,7 +74,7 @@ function toServiceVisits(
   targets: VehicleRecords[],
 ): ServiceVisit[] {
   const customTypes = listCustomServiceTypes(database);
-  const resolveType = memoizeParser((name) =>
+  const resolveType = memoizeResults((name) =>
     isBuiltInServiceType(name) ? name : resolveServiceType(name, customTypes, translate),
   );
   return targets.flatMap(({ vehicleId, records }) =>

@@ -1,5 +1,5 @@
 import { DRIVVO_FILE, FUELIO_FILE } from "../../test/importFiles";
-import { type AppDriver, test } from "../fixtures";
+import { type AppDriver, expect, test } from "../fixtures";
 
 const SPREADSHEET = [
   "Our fuel log",
@@ -68,4 +68,12 @@ test("correcting a spreadsheet's columns", async ({ app, page }) => {
   await app.captureState("import-vehicle");
   await page.mouse.wheel(0, 2000);
   await app.captureState("import-problems");
+});
+
+test("exporting", async ({ app, page }) => {
+  await app.openApp();
+  await app.pressControl("Settings");
+  const download = page.waitForEvent("download");
+  await app.pressControl(/^Export for spreadsheets/);
+  expect((await download).suggestedFilename()).toMatch(/^Brim-export-.*\.zip$/);
 });

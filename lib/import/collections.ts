@@ -39,12 +39,16 @@ export function countReversals<Value extends string | number>(values: readonly V
   return Math.min(ascentCount, descentCount);
 }
 
-/** Caches `parseText`, for a column whose few distinct values repeat on every row. */
-export function memoizeParser<Value>(parseText: (text: string) => Value): (text: string) => Value {
-  const results = new Map<string, { value: Value }>();
-  return (text) => {
-    const result = results.get(text) ?? { value: parseText(text) };
-    results.set(text, result);
-    return result.value;
+/** Caches `computeValue`, for a column whose few distinct values repeat on every row. */
+export function memoizeResults<Value, Key = string>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const results = new Map<Key, { value: Value }>();
+  return (key) => {
+    const cached = results.get(key);
+    if (cached) return cached.value;
+    const value = computeValue(key);
+    results.set(key, { value });
+    return value;
   };
 }

@@ -4,7 +4,7 @@ import { toMilli } from "@/lib/units/money";
 
 import { findExpenseCategory, findRecordKind, findServiceType, isLabor } from "./cells/costNames";
 import { toKeywords } from "./cells/keywords";
-import { groupItems, memoizeParser } from "./collections";
+import { groupItems, memoizeResults } from "./collections";
 import type { CsvRow } from "./csvRows";
 import { type FieldReader, SkippedRowError } from "./fieldReader";
 import { type Expense, type Service, sumTotalMilli } from "./records";
@@ -42,7 +42,7 @@ function joinNotes(notes: (string | null)[]): string | null {
 export function createCostReader(table: SourceTable, fields: FieldReader) {
   const readTotal = fields.createNumberReader("total");
   const readOdometerKm = fields.createDistanceReader("odometer");
-  const parseTypes = memoizeParser(classifyTypes);
+  const parseTypes = memoizeResults(classifyTypes);
   const headerKind = findRecordKind(getFieldHeader(table, "type"));
 
   function classifyRow(row: CsvRow) {

@@ -14,7 +14,7 @@ import { createFlagParser, type FlagField } from "./cells/flags";
 import { isBlank } from "./cells/keywords";
 import { parseNumberCell } from "./cells/numbers";
 import { findDistanceUnit, getUnitSuffix } from "./cells/units";
-import { memoizeParser } from "./collections";
+import { memoizeResults } from "./collections";
 import { type Conventions, findColumnSeparator } from "./conventions";
 import type { CsvRow } from "./csvRows";
 import type { Problem, ProblemCause } from "./problems";
@@ -124,7 +124,7 @@ export function createFieldReader(
     const distinctCells = hasColumn
       ? [...new Set(table.rows.map((row) => getText(row, field)))]
       : [];
-    const parseFlag = memoizeParser(createFlagParser(field, distinctCells));
+    const parseFlag = memoizeResults(createFlagParser(field, distinctCells));
     return (row: CsvRow): boolean => {
       const flag = parseFlag(getText(row, field));
       if (flag === null) reportProblem(row, "invalidFlag", field);

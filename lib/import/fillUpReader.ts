@@ -6,7 +6,7 @@ import { findFuelType } from "./cells/fuelNames";
 import { toKeywords } from "./cells/keywords";
 import { parseNumberCell } from "./cells/numbers";
 import { findQuantityUnit, getUnitSuffix, type QuantityUnit } from "./cells/units";
-import { findMedian, memoizeParser } from "./collections";
+import { findMedian, memoizeResults } from "./collections";
 import type { Conventions } from "./conventions";
 import type { CsvRow } from "./csvRows";
 import { type FieldReader, type ReadOptions, SkippedRowError } from "./fieldReader";
@@ -97,8 +97,8 @@ export function createFillUpReader(
   const readIsPartial = fields.createFlagReader("isPartial", true);
   const readMissedPrevious = fields.createFlagReader("missedPrevious", true);
   const readNeedsReview = fields.createFlagReader("needsReview", true);
-  const parseFuelType = memoizeParser(findFuelType);
-  const parseUnit = memoizeParser(findQuantityUnit);
+  const parseFuelType = memoizeResults(findFuelType);
+  const parseUnit = memoizeResults(findQuantityUnit);
 
   function readUnit(row: CsvRow, fuelType: DispensedFuel | null): FileFillUp["unit"] {
     const rowUnit = parseUnit(

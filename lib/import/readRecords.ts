@@ -1,7 +1,7 @@
 import { yieldToEventLoop } from "@/lib/async/yieldToEventLoop";
 
 import { findRecordKind } from "./cells/costNames";
-import { memoizeParser } from "./collections";
+import { memoizeResults } from "./collections";
 import { findTableQuantityUnit } from "./conventions";
 import { createCostReader, mergeVisitItems } from "./costReader";
 import type { CsvRow } from "./csvRows";
@@ -31,7 +31,7 @@ async function readTable(
     tableUnit: findTableQuantityUnit(source, table),
   });
   const readCost = createCostReader(table, fields);
-  const parseRecordKind = memoizeParser(findRecordKind);
+  const parseRecordKind = memoizeResults(findRecordKind);
 
   function readRow(row: CsvRow): FileRecord {
     // An unquoted delimiter inside a value moves the later cells to the wrong columns.

@@ -13,7 +13,7 @@ const PREFIX = new RegExp(`^(?:'|(?:${CURRENCY})\\.?)`, "i");
 const SUFFIX = new RegExp(`(?:${CURRENCY})?\\s*(?:/?(?:${UNIT}))?\\.?$`, "i");
 
 /** Digits with a fraction that cannot be a group of thousands. Most cells are like this. */
-const PLAIN_NUMBER = /^\d+(\.(\d{1,2}|\d{4,}))?$/;
+const PLAIN_NUMBER = /^\d+([.,](\d{1,2}|\d{4,}))?$/;
 const EXPONENT_NUMBER = /^\d+([.,]\d+)?e[+-]?\d+$/i;
 
 /**
@@ -22,8 +22,7 @@ const EXPONENT_NUMBER = /^\d+([.,]\d+)?e[+-]?\d+$/i;
  */
 export function parseNumberCell(cell: string, separator: DecimalSeparator): number | null {
   if (cell === "" || cell.length > MAX_NUMBER_LENGTH) return null;
-  if (PLAIN_NUMBER.test(cell)) return Number(cell);
-  if (EXPONENT_NUMBER.test(cell)) return Number(cell.replace(",", "."));
+  if (PLAIN_NUMBER.test(cell) || EXPONENT_NUMBER.test(cell)) return Number(cell.replace(",", "."));
   const digits = /[^\d.,]/.test(cell)
     ? cell.normalize("NFKC").replace(PREFIX, "").replace(SUFFIX, "")
     : cell;

@@ -35,12 +35,21 @@ const SPRITMONITOR_DECODERS: Decoders = {
   }),
 };
 
+/** Brim never groups thousands. A fourth decimal keeps "160.125" from being read as 160125. */
+const padDecimals = (cell: string) => cell.replace(/^\d+[.,]\d{3}$/, "$&0");
+
 const TABLE_FORMATS: TableFormat[] = [
   {
     format: "brim",
     kind: "fuel",
     signature: ["Vehicle", "Amount", "Unit", "Missed previous", "Needs review"],
     headers: { needsReview: "Needs review" },
+    decoders: {
+      odometer: padDecimals,
+      amount: padDecimals,
+      unitPrice: padDecimals,
+      total: padDecimals,
+    },
   },
   {
     format: "fuelly",

@@ -1,7 +1,7 @@
 import { normalizeText } from "@/lib/text/search";
 
 import { toKeywords } from "../cells/keywords";
-import { groupItems, memoizeParser } from "../collections";
+import { groupItems, memoizeResults } from "../collections";
 import type { FileRecord } from "../records";
 import type { VehicleProfile } from "../source";
 
@@ -30,7 +30,7 @@ export function groupByVehicle(
   makes: readonly string[] = [],
 ): FileVehicle[] {
   const defaultName = profiles.length === 1 ? (profiles[0]?.name ?? "") : "";
-  const getKey = memoizeParser((name) => toVehicleKey(name || defaultName));
+  const getKey = memoizeResults((name) => toVehicleKey(name || defaultName));
   return [...groupItems(records, ({ vehicleName }) => getKey(vehicleName))].map(
     ([key, vehicleRecords]) => {
       const { vehicleName, vehicleModel } = vehicleRecords[0];
