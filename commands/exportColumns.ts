@@ -6,7 +6,6 @@ import { memoizeResults } from "@/lib/import/collections";
 import { getServiceTypeLabel } from "@/lib/service/serviceTypes";
 import { fromMilli } from "@/lib/units/money";
 import { type AmountUnit, getAmountFactor, KM_PER_UNIT, type VolumeUnit } from "@/lib/units/units";
-
 import type { en } from "@/locales/en";
 
 import type { CommandContext } from "./context";

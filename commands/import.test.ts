@@ -73,6 +73,15 @@ describe("vehicles", () => {
     expect(vehicles.map(({ name }) => name)).toEqual(["Bike", "Red Van"]);
   });
 
+  test("rows without a name belong to the only vehicle that the file names", async () => {
+    const { vehicles } = await importCsv([
+      HEADER,
+      ",2026-01-01,1000,40,60",
+      "Van,2026-01-09,1500,40,60",
+    ]);
+    expect(vehicles).toMatchObject([{ name: "Van" }]);
+  });
+
   test("two different files without a name make two vehicles", async () => {
     const { context } = await importCsv(files.DRIVVO_FILE);
     expect((await importCsv(files.SPRITMONITOR_FILE, { context })).vehicles).toHaveLength(2);

@@ -209,9 +209,9 @@ export async function previewImport(
     vehicles: results.map(({ plan }) => plan),
     problems: sortProblems([
       ...source.problems,
-      ...listColumnProblems(source, settings.currency),
       ...rowProblems,
       ...results.flatMap(({ problems }) => problems),
+      ...listColumnProblems(source, settings.currency),
     ]),
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { type ImportChoices, previewImport } from "@/commands/importPreview";
@@ -17,8 +18,11 @@ export interface ImportDraft {
   choices: ImportChoices;
 }
 
-/** While a changed choice is worked out, the previous plan stays as placeholder data. */
-export function useImportPlan({ id, source, choices }: ImportDraft) {
+/** Plans again after a changed choice or a command. Meanwhile `isFetching` is set and the old plan stays. */
+export function useImportPlan(
+  { id, source, choices }: ImportDraft,
+  { isPaused }: { isPaused: boolean },
+) {
   const { services, database } = useAppInstance();
   const context = {
     ...services,
@@ -31,7 +35,7 @@ export function useImportPlan({ id, source, choices }: ImportDraft) {
     queryKey: ["importPlan", id, choices],
     queryFn: () => previewImport(context, source, choices),
     placeholderData: keepPreviousData,
-    staleTime: "static",
+    enabled: useIsFocused() && !isPaused,
     gcTime: 0,
     structuralSharing: false,
   });

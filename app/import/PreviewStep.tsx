@@ -6,6 +6,7 @@ import { writeImport } from "@/commands/importWrite";
 import { ProblemList } from "@/components/ui/import/ProblemList";
 import {
   Button,
+  Column,
   IconButton,
   Notice,
   QueryView,
@@ -30,9 +31,9 @@ export function PreviewStep({ onChooseFile, ...summaryProps }: PreviewStepProps)
   const { draft, onEditColumns } = summaryProps;
   const navigation = useNavigation();
   const { translate } = useLocalization();
-  const planQuery = useImportPlan(draft);
   const savePlan = useCommand(writeImport);
   const { runAction, isRunning, failureCause } = useInlineAction();
+  const planQuery = useImportPlan(draft, { isPaused: isRunning });
   const isImportedRef = useRef(false);
 
   const plan = planQuery.data;
@@ -45,7 +46,7 @@ export function PreviewStep({ onChooseFile, ...summaryProps }: PreviewStepProps)
 
   async function importPlan(confirmedPlan: ImportPlan) {
     // The button can be pressed while a changed choice is worked out, or while the screen animates away.
-    if (planQuery.isPlaceholderData || isImportedRef.current) return;
+    if (planQuery.isFetching || isImportedRef.current) return;
     await savePlan(confirmedPlan);
     isImportedRef.current = true;
     showSuccessToast(translate("csvImport.preview.success", { count: records.length }));
@@ -68,7 +69,11 @@ export function PreviewStep({ onChooseFile, ...summaryProps }: PreviewStepProps)
       {plan ? (
         <ProblemList
           problems={plan.problems}
-          header={<PreviewSummary {...summaryProps} plan={plan} />}
+          header={
+            <Column gap="md" style={{ pointerEvents: isRunning ? "none" : "auto" }}>
+              <PreviewSummary {...summaryProps} plan={plan} />
+            </Column>
+          }
         />
       ) : (
         <ScrollContent>
@@ -95,7 +100,7 @@ export function PreviewStep({ onChooseFile, ...summaryProps }: PreviewStepProps)
                 ? translate("csvImport.preview.reviewCount", { count: reviewCount })
                 : undefined
             }
-            isBusy={isRunning || planQuery.isPlaceholderData}
+            isBusy={isRunning || planQuery.isFetching}
             onPress={() => runAction(() => importPlan(plan))}
           />
         </ScreenFooter>

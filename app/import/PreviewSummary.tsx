@@ -44,6 +44,11 @@ export function PreviewSummary({
           message={translate("csvImport.preview.emptyMessage")}
         />
       )}
+      <ConventionQuestions
+        options={conventionOptions}
+        values={conventions}
+        onChange={(answer) => updateChoices({ conventions: { ...choices.conventions, ...answer } })}
+      />
       <ListRow
         icon="file-delimited-outline"
         title={fileName}
@@ -63,11 +68,6 @@ export function PreviewSummary({
           onPress={onEditColumns}
         />
       )}
-      <ConventionQuestions
-        options={conventionOptions}
-        values={conventions}
-        onChange={(answer) => updateChoices({ conventions: { ...choices.conventions, ...answer } })}
-      />
       {vehicles.length > 0 && (
         <Section title={translate("csvImport.preview.vehicles", { count: vehicles.length })}>
           {vehicles.map((vehiclePlan) => (

@@ -18,6 +18,7 @@ function chooseCsv(app: AppDriver, name: string, lines: string[]) {
 
 test("importing into an empty garage", async ({ app, page }) => {
   await app.openApp("scenario=empty");
+  await app.pressControl("Continue");
   await app.pressControl("Import from another app");
   await app.captureState("import-start");
 
@@ -50,6 +51,7 @@ test("importing into an empty garage", async ({ app, page }) => {
 
 test("correcting a spreadsheet's columns", async ({ app, page }) => {
   await app.openApp("scenario=empty");
+  await app.pressControl("Continue");
   await app.pressControl("Import from another app");
   await chooseCsv(app, "fuel log.csv", SPREADSHEET);
   await app.expectText("A column is needed for: Fuel amount");

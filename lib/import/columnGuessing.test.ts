@@ -9,6 +9,8 @@ test.each([
   ["Date,Mileage,Litres,Pence per litre", "13/01/2026,12000,40,150.0"],
   ["Date,Odo,Mileage,Qty,Rate,Amount", "2026-01-13,12000,18.2,40,1.5,60"],
   ["Date,Trip km,Total km,Fuel (L),Cost/km,Fuel (€)", "2026-01-13,500,12000,40,0.12,60"],
+  ["Date,KM,Mileage,Litres total,Amount", "2026-01-13,12000,18.2,40,60"],
+  ["date,odometerKm,litresPumped,fullCost", "2026-01-13,12000,40,60"],
   ["Date,Odometer,Price/L,Total cost", "2026-01-13,12000,1.5,60"],
   ["Tag;Monat;Jahr;Kilometerstand;Liter;€/l;Preis", "13;1;26;12.000;40;1,50;60"],
   ["Fecha;Kilómetros;Litros;Precio;Importe", "13/01/2026;12000;40;1,5;60"],
@@ -27,22 +29,23 @@ test.each([
   ]);
 });
 
-describe("a lone Price column", () => {
+describe("a lone price column", () => {
   const AMOUNTS = [8, 20, 11, 30, 5];
-  const buildFile = (getPrice) => [
-    "Date,Odometer,Litres,Price",
+  const buildFile = (column, getPrice) => [
+    `Date,Odometer,Litres,${column}`,
     ...AMOUNTS.map(
       (amount, index) => `2026-01-0${index + 1},${index + 1}00,${amount},${getPrice(amount)}`,
     ),
   ];
 
   test.each([
-    ["assumedUnitPrice", () => 103.5],
-    ["assumedTotal", (amount) => amount * 103.5],
-  ])("is reported as %s", async (cause, getPrice) => {
-    const { fillUps, plan } = await importCsv(buildFile(getPrice));
+    ["Price", "assumedUnitPrice", () => 103.5],
+    ["Cost", "assumedUnitPrice", () => 103.5],
+    ["Price", "assumedTotal", (amount) => amount * 103.5],
+  ])("named %s is reported as %s", async (column, cause, getPrice) => {
+    const { fillUps, plan } = await importCsv(buildFile(column, getPrice));
     expect(fillUps[0].totalMilli).toBe(828_000);
-    expect(plan.problems).toContainEqual({ line: null, cause, column: "Price" });
+    expect(plan.problems).toContainEqual({ line: null, cause, column });
   });
 });
 

@@ -1,24 +1,22 @@
-import { findRecordKind } from "./cells/costNames";
 import { isDateCell } from "./cells/dates";
-import { isFillLevel } from "./cells/flags";
-import { findFuelType } from "./cells/fuelNames";
-import { isBlank } from "./cells/keywords";
 import { parseNumberCell } from "./cells/numbers";
-import { countReversals, findMedian, groupItems } from "./collections";
-import type { CsvRow } from "./csvRows";
+import {
+  findOdometerColumn,
+  findTypeField,
+  hasMostly,
+  isUnitPriceColumn,
+  MIN_SPREAD_ROW_COUNT,
+} from "./columnContents";
 import { findHeaderMeaning, type HeaderMeaning } from "./headerNames";
 import {
   type ColumnMapping,
   type Columns,
-  getCell,
   hasContent,
   isAssignableField,
   type Table,
 } from "./source";
 
 const SAMPLE_ROW_COUNT = 200;
-const MAX_ODOMETER_REVERSAL_RATIO = 0.2;
-const MIN_SPREAD_ROW_COUNT = 5;
 
 type HeaderIndexes = Partial<Record<HeaderMeaning, number>>;
 
@@ -33,58 +31,6 @@ export function matchHeaders(header: readonly string[]): HeaderIndexes {
     indexes[meaning] ??= index;
   }
   return indexes;
-}
-
-function hasMostly(rows: CsvRow[], index: number | undefined, isMatch: (cell: string) => boolean) {
-  const cells = rows.map((row) => getCell(row, index)).filter((cell) => !isBlank(cell));
-  return cells.filter(isMatch).length > cells.length / 2;
-}
-
-/** Both values of a cell, since the decimal separator is not known yet. Zero when it is no number. */
-function listCellValues(row: CsvRow, index: number | undefined): number[] {
-  const cell = getCell(row, index);
-  return [parseNumberCell(cell, "point") ?? 0, parseNumberCell(cell, "comma") ?? 0];
-}
-
-/** Each vehicle's odometer moves one way through the file; trip distances go up and down. */
-function isOdometerColumn(rows: CsvRow[], index?: number, vehicleIndex?: number): boolean {
-  let reversalCount = 0;
-  for (const vehicleRows of groupItems(rows, (row) => getCell(row, vehicleIndex)).values()) {
-    const values = vehicleRows.map((row) => Math.max(...listCellValues(row, index)));
-    reversalCount += countReversals(values.filter((value) => value > 0));
-  }
-  return reversalCount <= rows.length * MAX_ODOMETER_REVERSAL_RATIO;
-}
-
-/** The median relative change between consecutive `values`. */
-function measureSpread(values: number[]): number {
-  const changes = values.map((value, index) =>
-    Math.abs(Math.log(value / (values[index - 1] ?? value))),
-  );
-  return findMedian(changes.slice(1)) ?? 0;
-}
-
-/** A unit price stays level while the amount varies. With few rows, it is the smaller number. */
-function isUnitPriceColumn(rows: CsvRow[], index?: number, amountIndex?: number): boolean {
-  const pairs = rows
-    .map((row) => ({
-      price: Math.min(...listCellValues(row, index)),
-      amount: Math.min(...listCellValues(row, amountIndex)),
-    }))
-    .filter(({ price, amount }) => price > 0 && amount > 0);
-  const prices = pairs.map(({ price }) => price);
-  const ratios = pairs.map(({ price, amount }) => price / amount);
-  // Round sums are what people ask for at the pump.
-  if (prices.every((price) => price % 10 === 0)) return false;
-  if (pairs.length < MIN_SPREAD_ROW_COUNT) return ratios.every((ratio) => ratio < 1);
-  return measureSpread(prices) < measureSpread(ratios);
-}
-
-/** What a column named "Type" holds: "Partial", "Service" or "Diesel". */
-function findTypeField(rows: CsvRow[], index?: number) {
-  if (hasMostly(rows, index, isFillLevel)) return "isFull";
-  if (rows.some((row) => findRecordKind(getCell(row, index)))) return "recordKind";
-  return hasMostly(rows, index, (cell) => findFuelType(cell) !== null) ? "fuelType" : null;
 }
 
 /** Where headers share a meaning, a column with content is preferred. */
@@ -105,7 +51,7 @@ function guessDateColumns(
 /** The columns that mean the same in a table of fill-ups and in one of costs. */
 function guessSharedColumns(table: Table, indexes: HeaderIndexes): Columns {
   const { rows } = table;
-  const { vagueFuel, vagueDistance, vagueType } = indexes;
+  const { vagueFuel, vagueDistance, vagueMileage, vagueCost, vagueType } = indexes;
   const { day, month, year, ...columns }: Columns = Object.fromEntries(
     Object.entries(indexes).filter(([meaning]) => isAssignableField(meaning)),
   );
@@ -115,9 +61,9 @@ function guessSharedColumns(table: Table, indexes: HeaderIndexes): Columns {
     (cell) => parseNumberCell(cell, "point") !== null,
   );
   columns[isFuelNumeric ? "amount" : "fuelType"] ??= vagueFuel;
-  const isOdometer =
-    columns.odometer === undefined && isOdometerColumn(rows, vagueDistance, columns.vehicle);
-  columns[isOdometer ? "odometer" : "tripDistance"] ??= vagueDistance;
+  columns.total ??= vagueCost;
+  columns.odometer ??= findOdometerColumn(rows, [vagueMileage, vagueDistance], columns.vehicle);
+  if (vagueDistance !== columns.odometer) columns.tripDistance ??= vagueDistance;
   const typeField = findTypeField(rows, vagueType);
   if (typeField) columns[typeField] ??= vagueType;
   return { ...columns, ...guessDateColumns(table, indexes) };
@@ -135,7 +81,7 @@ function hasFuelColumn(columns: Columns, { vagueAmount, vaguePrice }: HeaderInde
 export function guessColumns({ header, rows: allRows }: Table): ColumnMapping {
   const rows = allRows.slice(0, SAMPLE_ROW_COUNT);
   const indexes = matchTableHeaders({ header, rows });
-  const { vaguePrice, vagueAmount, vagueType, description } = indexes;
+  const { vaguePrice, vagueCost, vagueAmount, vagueType, description } = indexes;
   const columns = guessSharedColumns({ header, rows }, indexes);
 
   const type = columns.type ?? vagueType ?? description ?? columns.title;
@@ -152,6 +98,16 @@ export function guessColumns({ header, rows: allRows }: Table): ColumnMapping {
     columns.total !== undefined ||
     (columns.unitPrice === undefined && isUnitPriceColumn(rows, vaguePrice, columns.amount));
   columns[isUnitPrice ? "unitPrice" : "total"] ??= vaguePrice;
+  const hasLoneCost =
+    vagueCost !== undefined && columns.total === vagueCost && columns.unitPrice === undefined;
+  if (
+    hasLoneCost &&
+    rows.length >= MIN_SPREAD_ROW_COUNT &&
+    isUnitPriceColumn(rows, vagueCost, columns.amount)
+  ) {
+    columns.unitPrice = vagueCost;
+    columns.total = undefined;
+  }
   columns.notes ??= description;
   return { kind: "fuel", columns };
 }

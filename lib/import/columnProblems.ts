@@ -11,7 +11,7 @@ import {
   type SourceTable,
 } from "./source";
 
-function listUsedIndexes({ kind, columns }: SourceTable) {
+function listUsedIndexes({ kind, columns, decoderIndexes = [] }: SourceTable) {
   const hasCosts = kind !== "fuel" || columns.recordKind !== undefined;
   const fields: Field[] = [
     "recordKind",
@@ -20,7 +20,7 @@ function listUsedIndexes({ kind, columns }: SourceTable) {
     ...(kind === "fuel" ? FIELDS_BY_KIND.fuel : []),
     ...(hasCosts ? FIELDS_BY_KIND.cost : []),
   ];
-  return fields.map((field) => columns[field]);
+  return [...fields.map((field) => columns[field]), ...decoderIndexes];
 }
 
 /** Tables that share a header, as the fuels of a Drivvo row do, count as one. */
@@ -38,12 +38,14 @@ function reportUnusedColumns(tables: SourceTable[]): Problem[] {
   return value === "" ? [] : [{ line: null, cause: "unusedColumns", value }];
 }
 
-/** A lone "Price" column can hold unit prices or totals. */
+/** A lone "Price" or "Cost" column can hold unit prices or totals. */
 function reportAssumedPrice(table: SourceTable): Problem[] {
   const { total, unitPrice } = table.columns;
   if (table.kind !== "fuel" || (total !== undefined && unitPrice !== undefined)) return [];
   const column = getFieldHeader(table, total === undefined ? "unitPrice" : "total");
-  if (findHeaderMeaning(column)?.meaning !== "vaguePrice") return [];
+  const meaning = findHeaderMeaning(column)?.meaning;
+  const isAssumed = meaning === "vaguePrice" || (meaning === "vagueCost" && total === undefined);
+  if (!isAssumed) return [];
   return [{ line: null, cause: total === undefined ? "assumedUnitPrice" : "assumedTotal", column }];
 }
 

@@ -35,7 +35,7 @@ export interface Conventions {
 /** The values that the file's evidence leaves open. With more than one, the user is asked. */
 export type ConventionOptions = { [Name in keyof Conventions]: readonly Conventions[Name][] };
 
-export type NumberField = "amount" | "unitPrice" | "total" | "odometer" | "tripDistance";
+type NumberField = "amount" | "unitPrice" | "total" | "odometer" | "tripDistance";
 
 const SEPARATOR_SAMPLE_COUNT = 500;
 /** No tank takes this much, so an amount of "40,125" has a decimal comma. */
@@ -85,7 +85,8 @@ export function findColumnSeparator(
 }
 
 function listDecimalSeparators({ tables }: ImportSource): readonly DecimalSeparator[] {
-  const fields = ["amount", "unitPrice", "total"] as const;
+  const fields: NumberField[] = ["amount", "unitPrice", "total"];
+  if (tables.some((table) => table.hasPreciseOdometer)) fields.push("odometer");
   const evidence = rankByFrequency(
     tables.flatMap((table) => fields.flatMap((field) => listSeparatorEvidence(table, field))),
   );

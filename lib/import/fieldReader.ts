@@ -99,7 +99,8 @@ export function createFieldReader(
   }
 
   function createDistanceReader(field: "odometer" | "tripDistance") {
-    const columnSeparator = findColumnSeparator(table, field);
+    const fileSeparator = table.hasPreciseOdometer ? conventions.decimalSeparator : undefined;
+    const columnSeparator = findColumnSeparator(table, field) ?? fileSeparator;
     return (row: CsvRow): number | null => {
       const cell = getText(row, field);
       if (isBlank(cell)) return null;

@@ -48,6 +48,7 @@ function createFuelCostReader(table: SourceTable, fields: FieldReader, options: 
   const readUnitPrice = fields.createNumberReader("unitPrice");
   const readTotal = fields.createNumberReader("total");
   const priceDivisor = findPriceDivisor(table, options.conventions);
+  const minorUnit = 10 ** -options.currencyDecimals;
 
   return (row: CsvRow) => {
     const total = readTotal(row);
@@ -73,7 +74,7 @@ function createFuelCostReader(table: SourceTable, fields: FieldReader, options: 
     const difference = Math.abs(amount * unitPrice - total);
     if (unitPrice > 0 && difference > total * MISMATCH_TOLERANCE)
       fields.reportProblem(row, "costMismatch", "total");
-    const isConsistent = difference <= total * ROUNDING_TOLERANCE;
+    const isConsistent = difference <= Math.max(total * ROUNDING_TOLERANCE, minorUnit);
     return {
       amount,
       unitPrice: isConsistent ? unitPrice : total / amount,

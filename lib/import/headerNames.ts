@@ -3,7 +3,14 @@ import type { Field } from "./source";
 
 /** A header whose field depends on the other columns or on the cells below it. */
 type VagueHeader =
-  "vaguePrice" | "vagueAmount" | "vagueDistance" | "vagueFuel" | "vagueType" | "description";
+  | "vaguePrice"
+  | "vagueCost"
+  | "vagueMileage"
+  | "vagueAmount"
+  | "vagueDistance"
+  | "vagueFuel"
+  | "vagueType"
+  | "description";
 
 export type HeaderMeaning = Field | VagueHeader | "ignored";
 
@@ -17,13 +24,13 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
   // Derived figures and bookkeeping, which share words with the fields below.
   [
     "ignored",
-    /mpg|kmpl|(km|mi|miles?) per |per (100|km|mi|day|month|year)|100 ?km|econom|efficien|average|\bavg|cumul|running|to date|since purchase|^(prev|previous|last|start|next) |date ?added|created|updated|system|percent|capacity|discount|\bid$|stationid|^days|^bc /,
+    /mpg|kmpl|(km|mi|miles?) per |per (100|km|mi|day|month|year)|100 ?km|econom|efficien|average|\bavg|cumul|running|to date|since purchase|^(prev|previous|last|start|next) |date ?added|created|updated|system|percent|capacity|discount|station ?id|^days|^bc /,
   ],
   ["missedPrevious", /missed|skipped|vergessen|verpasst/],
   ["isPartial", /partial|teil(be)?tank|parcial|partiel/],
   [
     "isFull",
-    /full|^filled( ?(up|tank))?$|tank ?filled|^fill ?(up )?type|\bvoll|tankart|plein|lleno|pieno|cheio|complet|pełn|полн/,
+    /full(?! (cost|price))|^filled( ?(up|tank))?$|tank ?filled|^fill ?(up )?type|\bvoll|tankart|plein|lleno|pieno|cheio|complet|pełn|полн/,
   ],
   ["amountUnit", /^((fuel|volume|amount|quantity) ?)?unit$|^einheit$/],
   ["currency", /^(currency|wahrung|devise|moneda|moeda|valuta|валюта)/],
@@ -51,10 +58,11 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
   [
     "amount",
     new RegExp(
-      `^(total )?${VOLUME}$|volum|quantit|\\bqty|menge|cantidad|ilosc|fuel ?consumed|объем|количество|給油量|加油量`,
+      `^(total )?${VOLUME}( total)?$|volum|quantit|\\bqty|menge|cantidad|ilosc|fuel ?consumed|объем|количество|給油量|加油量`,
     ),
   ],
   ["total", /^total( ?(cost|price|paid|amount|spent))?$/],
+  ["vagueCost", /^((fuel|gas) )?cost$/],
   [
     "total",
     /total|totaal|gesamt|cost|kost|paid|spent|betrag|summe|bedrag|montant|\bcout|importe?|custo\b|valor|сумма|стоимость|金额|金額/,
@@ -63,7 +71,7 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
   ["amount", new RegExp(`(^| )${VOLUME}( |$)|^(fuel|gas) ?(added|filled|used|amount)|getankt`)],
   ["total", new RegExp(`(^| )${CURRENCY}$`)],
   ["vagueAmount", /^(amount|amt)/],
-  ["vagueDistance", /mile?age/],
+  ["vagueMileage", /mile?age/],
   ["vagueDistance", /^(kms?|kilomet\w+|mi|miles|distan\w+|strecke|reading|км)( |$)/],
   [
     "vagueFuel",
@@ -75,7 +83,7 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
   ],
   [
     "vehicle",
-    /^(registration|reg|(licen[cs]e |number )?plate|kennzeichen|vehicle (no|number|reg))$/,
+    /^(registration|reg|(licen[cs]e |number )?plate|kennzeichen|(vehicle|car) ?(no|number|reg|id))$/,
   ],
   [
     "location",

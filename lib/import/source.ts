@@ -69,6 +69,10 @@ export interface SourceTable extends Table {
   kind: MappingKind | "service" | "expense";
   columns: Columns;
   decoders?: Decoders;
+  /** Further columns that the decoders read. */
+  decoderIndexes?: (number | undefined)[];
+  /** True when an odometer can have three decimals, so "160.125" need not be 160125. */
+  hasPreciseOdometer?: boolean;
 }
 
 /** What a file says about a vehicle apart from its records. */
@@ -86,7 +90,6 @@ export type FormatName = "brim" | "fuelio" | "drivvo" | "fuelly" | "spritmonitor
 export interface ImportSource {
   format: FormatName;
   tables: SourceTable[];
-  /** A single profile also applies to rows that name no vehicle. */
   profiles?: VehicleProfile[];
   /** Overrides the unit in the headers. */
   distanceUnit?: DistanceUnit;

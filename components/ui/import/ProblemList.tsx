@@ -19,7 +19,11 @@ function ProblemRow({ problem }: { problem: Problem }) {
       <Row accessible gap="md">
         <IconTile {...OUTCOME_TILES[getProblemOutcome(problem)]} />
         <Column flex={1}>
-          {line !== null && <Text variant="label">{translate("csvImport.line", { line })}</Text>}
+          <Text variant="label">
+            {line === null
+              ? translate("csvImport.wholeFile")
+              : translate("csvImport.line", { line })}
+          </Text>
           <Text variant="caption" color="onSurfaceVariant">
             {describeProblem(problem, translate)}
           </Text>

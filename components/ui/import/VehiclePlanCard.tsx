@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import type { VehicleChoice, VehiclePlan } from "@/commands/importPreview";
 import {
@@ -10,6 +11,7 @@ import {
   TextPromptSheet,
 } from "@/components/ui/primitives";
 import { VehicleTile } from "@/components/ui/vehicles/VehicleLogo";
+import { spacing } from "@/constants/theme";
 import type { Vehicle } from "@/db/schema/vehicles";
 import { useLocalization } from "@/hooks/useLocalization";
 import { describeFuels } from "@/lib/fuel/fuelTypes";
@@ -50,7 +52,7 @@ export function VehiclePlanCard({ plan, candidates, onChange }: VehiclePlanCardP
         )}
       >
         {contents !== "" && <Text>{contents}</Text>}
-        <Row wraps gap="lg">
+        <Row wraps gap="lg" style={styles.actions}>
           {candidates.length > 0 && (
             <TextButton
               icon="swap-horizontal"
@@ -100,3 +102,8 @@ export function VehiclePlanCard({ plan, candidates, onChange }: VehiclePlanCardP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons' touch targets already pad them.
+  actions: { marginVertical: -spacing.sm },
+});

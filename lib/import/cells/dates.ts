@@ -37,6 +37,9 @@ const MONTH_PATTERNS = [
 const TIME_PATTERN =
   /(?:^|[T\s,])(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(?:z|utc|gmt)?(?:[+-]\d\d(?::?\d\d)?)?/i;
 
+/** As in "5.3.2026 14.30". */
+const DOTTED_TIME = /\d \d{1,2}(\.\d\d){1,2}$/;
+
 const padNumber = (value: number) => String(value).padStart(2, "0");
 
 /** The time in `cell` as `HH:mm:ss`, or null. */
@@ -96,7 +99,7 @@ function expandSerialDate(cell: string): string {
 /** `order` decides only all-numeric dates that do not start with a four-digit year. */
 export function parseDateCell(cell: string, order: DateOrder): ParsedDate | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
-  const text = expandSerialDate(cell);
+  const text = expandSerialDate(cell).replace(DOTTED_TIME, (time) => time.replaceAll(".", ":"));
   const time = parseTimeCell(text);
   const day = parseDay(time ? text.replace(TIME_PATTERN, " ") : text, order);
   return day === null ? null : { day, time };

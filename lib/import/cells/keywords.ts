@@ -5,9 +5,10 @@ const MAX_KEYWORD_TEXT_LENGTH = 200;
 /** Pairs of a value and a pattern over `toKeywords` text. The first match wins. */
 export type KeywordRules<Value> = readonly (readonly [Value, RegExp])[];
 
-/** Lower-case words without accents or punctuation: "Price/L" becomes "price per l". */
+/** Lower-case words without accents or punctuation: "FuelPrice/L" becomes "fuel price per l". */
 export function toKeywords(text: string): string {
-  return normalizeText(text.slice(0, MAX_KEYWORD_TEXT_LENGTH))
+  const words = text.slice(0, MAX_KEYWORD_TEXT_LENGTH).replace(/([a-z]{2})([A-Z])/g, "$1 $2");
+  return normalizeText(words)
     .normalize("NFKC")
     .replaceAll("/", " per ")
     .replace(/[\s!-#%-.:-@[-`{-~]+/g, " ")

@@ -10,7 +10,7 @@ const MAX_NUMBER_LENGTH = 40;
 const CURRENCY = `[a-z]{0,2}[$¢£¥₠-₿৳฿]|rs|rp|rm|tk|kr|zł|kč|ft|lei|руб|円|元|euros?|${CURRENCIES.map(({ code }) => code).join("|")}`;
 const UNIT = "kms?|mi|miles?|l|ltrs?|lit(?:re|er)s?|(?:us |uk |imp )?gal(?:lon)?s?|kwh|kg|m3|км|л";
 const PREFIX = new RegExp(`^(?:'|(?:${CURRENCY})\\.?)`, "i");
-const SUFFIX = new RegExp(`(?:${CURRENCY})?\\s*(?:/?(?:${UNIT}))?\\.?$`, "i");
+const SUFFIX = new RegExp(`(?:[.,/]-\\s*)?(?:${CURRENCY})?\\s*(?:/?(?:${UNIT}))?\\.?$`, "i");
 
 /** Digits with a fraction that cannot be a group of thousands. Most cells are like this. */
 const PLAIN_NUMBER = /^\d+([.,](\d{1,2}|\d{4,}))?$/;

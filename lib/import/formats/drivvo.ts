@@ -8,6 +8,7 @@ import {
   type Columns,
   type Decoders,
   getCell,
+  getFieldHeader,
   type ImportSource,
   type SourceTable,
   type VehicleProfile,
@@ -79,7 +80,10 @@ function hasFuelGroups(section: Section): boolean {
 }
 
 function findSectionKind(section: Section) {
-  if (REFUELLING_MARKER.test(toKeywords(section.name)) || hasFuelGroups(section)) return "fuel";
+  if (hasFuelGroups(section)) return "fuel";
+  // Drivvo's markers are single words, unlike a title such as "# Service history".
+  if (section.name.includes(" ")) return null;
+  if (REFUELLING_MARKER.test(toKeywords(section.name))) return "fuel";
   const kind = findRecordKind(section.name);
   return kind === "service" || kind === "expense" ? kind : null;
 }
@@ -106,7 +110,8 @@ function describeSection(section: Section): SourceTable[] {
   const kind = findSectionKind(section);
   if (kind === null || section.rows.length === 0) return [];
   const offset = findOffset(section);
-  if (offset === undefined) return [{ ...section, kind, columns: guessColumns(section).columns }];
+  if (offset === undefined)
+    return [{ ...section, kind, columns: guessColumns(section).columns, decoders: TEXT_DECODERS }];
 
   const { location, paymentMethod, notes, title } = matchHeaders(section.header);
   const columnCount = section.header.findLastIndex((name) => name !== "") + 1 - offset;
@@ -143,16 +148,16 @@ function readProfiles({ header, rows }: Section): VehicleProfile[] {
 }
 
 /** The web export writes "gal" in its headers even when the values are litres. */
-function isMetricWebExport({ header, columns }: SourceTable): boolean {
-  return columns.vehicle === 0 && findDistanceUnit(header[1] ?? "") === "km";
+function isMetricWebExport(table: SourceTable): boolean {
+  return (
+    table.columns.vehicle !== undefined &&
+    findDistanceUnit(getFieldHeader(table, "odometer")) === "km"
+  );
 }
 
 export function recognizeDrivvo(sections: Section[]): ImportSource | null {
   const tables = sections.flatMap(describeSection);
-  const hasDrivvoLayout = sections.some(
-    (section) => findSectionKind(section) !== null && findOffset(section) !== undefined,
-  );
-  if (!hasDrivvoLayout) return null;
+  if (tables.length === 0) return null;
 
   const vehicles = sections.find(({ name }) => VEHICLE_MARKER.test(toKeywords(name)));
   return {

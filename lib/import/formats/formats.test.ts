@@ -101,6 +101,15 @@ describe("Drivvo", () => {
     expect(problems).toEqual(["17 unusedSection"]);
   });
 
+  test("reads columns that were reordered by their names", async () => {
+    const { services } = await importCsv([
+      "##Service",
+      "Type of service,Total cost,Odometer (km),Date",
+      "Oil Change,48,5600,2026-05-12 12:00:00",
+    ]);
+    expect(services).toMatchObject([{ odometerKm: 5600, parts: [{ costMilli: 48_000 }] }]);
+  });
+
   test("reads a language that it has no words for by position", async () => {
     const fuelHeaders = "Mafuta,Bei / L,Jumla,Kiasi,Tanki imejaa";
     const unusedFuels = ",0,0,0,Hapana,,0,0,0,Hapana";

@@ -110,6 +110,7 @@ function describeCosts(costs: Section, categories: Section | undefined): SourceT
       total: findColumn(costs, "Cost"),
       recordKind: findColumn(costs, "isIncome"),
     },
+    decoderIndexes: [templateColumn],
     decoders: {
       type: (cell) =>
         COST_CATEGORIES[parseCodeCell(cell)] ?? categoryNames.get(parseCodeCell(cell)) ?? "",

@@ -11,6 +11,7 @@ interface TableFormat extends Pick<ImportSource, "quantityUnit"> {
   /** The headers of the fields that `guessColumns` would miss or misread. */
   headers: Partial<Record<Field, string>>;
   decoders?: Decoders;
+  hasPreciseOdometer?: boolean;
 }
 
 /** Returns a decoder that replaces a numeric code by its key in `codesByText`. */
@@ -35,21 +36,13 @@ const SPRITMONITOR_DECODERS: Decoders = {
   }),
 };
 
-/** Brim never groups thousands. A fourth decimal keeps "160.125" from being read as 160125. */
-const padDecimals = (cell: string) => cell.replace(/^\d+[.,]\d{3}$/, "$&0");
-
 const TABLE_FORMATS: TableFormat[] = [
   {
     format: "brim",
     kind: "fuel",
     signature: ["Vehicle", "Amount", "Unit", "Missed previous", "Needs review"],
     headers: { needsReview: "Needs review" },
-    decoders: {
-      odometer: padDecimals,
-      amount: padDecimals,
-      unitPrice: padDecimals,
-      total: padDecimals,
-    },
+    hasPreciseOdometer: true,
   },
   {
     format: "fuelly",
@@ -97,11 +90,16 @@ export function recognizeSingleTable(table: Table): ImportSource {
   const tableFormat = TABLE_FORMATS.find(({ signature }) => hasColumns(table, signature));
   if (!tableFormat) return { format: "generic", tables: [{ ...table, ...guess }], problems: [] };
 
-  const { format, kind, headers, decoders, quantityUnit } = tableFormat;
+  const { format, kind, headers, decoders, hasPreciseOdometer, quantityUnit } = tableFormat;
   const knownColumns = Object.entries(headers).map(([field, name]) => [
     field,
     findColumn(table, name),
   ]);
   const columns = { ...guess.columns, ...Object.fromEntries(knownColumns) };
-  return { format, tables: [{ ...table, kind, columns, decoders }], quantityUnit, problems: [] };
+  return {
+    format,
+    tables: [{ ...table, kind, columns, decoders, hasPreciseOdometer }],
+    quantityUnit,
+    problems: [],
+  };
 }

@@ -29,13 +29,19 @@ export function groupByVehicle(
   profiles: VehicleProfile[] = [],
   makes: readonly string[] = [],
 ): FileVehicle[] {
-  const defaultName = profiles.length === 1 ? (profiles[0]?.name ?? "") : "";
+  const names = new Set([
+    ...profiles.map(({ name }) => name),
+    ...records.map(({ vehicleName }) => vehicleName),
+  ]);
+  names.delete("");
+  // In a file that names one vehicle, the rows without a name belong to it.
+  const [defaultName = ""] = names.size === 1 ? names : [];
   const getKey = memoizeResults((name) => toVehicleKey(name || defaultName));
   return [...groupItems(records, ({ vehicleName }) => getKey(vehicleName))].map(
     ([key, vehicleRecords]) => {
       const { vehicleName, vehicleModel } = vehicleRecords[0];
       const profile = profiles.find(({ name }) => toVehicleKey(name) === key) ?? {
-        name: vehicleName,
+        name: vehicleName || defaultName,
       };
       const make = findMake(profile.make || vehicleModel || profile.name, makes) ?? profile.make;
       return { key, profile: { ...profile, make }, records: vehicleRecords };
