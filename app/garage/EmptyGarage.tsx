@@ -24,6 +24,11 @@ export function EmptyGarage() {
           label={translate("vehicles.add")}
           onPress={() => navigation.navigate("VehicleForm", {})}
         />
+        <Button
+          variant="secondary"
+          label={translate("csvImport.entry.title")}
+          onPress={() => navigation.navigate("Import")}
+        />
         <TextButton
           label={translate("backup.restore.title")}
           onPress={() => navigation.navigate("Restore")}

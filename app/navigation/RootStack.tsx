@@ -8,6 +8,7 @@ import { DocumentDetailScreen } from "@/app/documents/DocumentDetailScreen";
 import { DocumentFormScreen } from "@/app/documents/DocumentFormScreen";
 import { VaultScreen } from "@/app/documents/VaultScreen";
 import { FuelFormScreen } from "@/app/fuel/FuelFormScreen";
+import { ImportScreen } from "@/app/import/ImportScreen";
 import { TourRoomScreen } from "@/app/intercom/TourRoomScreen";
 import { PhotoViewerScreen } from "@/app/photos/PhotoViewerScreen";
 import { ReminderFormScreen } from "@/app/reminders/ReminderFormScreen";
@@ -62,6 +63,7 @@ export const RootStack = createNativeStackNavigator({
         PaymentMethods: PaymentMethodsScreen,
         Backup: BackupScreen,
         Restore: RestoreScreen,
+        Import: ImportScreen,
         About: AboutScreen,
       },
     },

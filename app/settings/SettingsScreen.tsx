@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { ExportRow } from "@/app/import/ExportRow";
+import { ImportRow } from "@/app/import/ImportRow";
 import {
   ListRow,
   Screen,
@@ -83,6 +85,8 @@ export function SettingsScreen() {
             subtitle={translate("backup.restore.summary")}
             onPress={() => navigation.navigate("Restore")}
           />
+          <ImportRow />
+          <ExportRow />
         </Section>
       </ScrollContent>
     </Screen>

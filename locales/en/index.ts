@@ -1,6 +1,8 @@
 import analytics from "./analytics.json";
 import backup from "./backup.json";
 import common from "./common.json";
+import csvExport from "./csvExport.json";
+import csvImport from "./csvImport.json";
 import documents from "./documents.json";
 import expenses from "./expenses.json";
 import fuel from "./fuel.json";
@@ -25,6 +27,8 @@ export const en = {
   analytics,
   backup,
   common,
+  csvExport,
+  csvImport,
   documents,
   expenses,
   fuel,

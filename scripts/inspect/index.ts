@@ -6,12 +6,14 @@ import { getDefaultUnitSettings } from "@/lib/settings/unitSettings";
 import { DISTANCE_UNITS, VOLUME_UNITS } from "@/lib/units/units";
 import { createLocale } from "@/test/context";
 
+import { inspectImport } from "./import";
 import type { InspectOptions, Inspector } from "./inspector";
 import { inspectReceipt } from "./receipt";
 import { inspectRoute } from "./route";
 import { inspectTrace } from "./trace";
 
 const INSPECTORS: Record<string, Inspector> = {
+  import: inspectImport,
   trace: inspectTrace,
   route: inspectRoute,
   receipt: inspectReceipt,
