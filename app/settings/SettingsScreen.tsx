@@ -58,13 +58,6 @@ export function SettingsScreen() {
             }
             onPress={() => navigation.navigate("PaymentMethods")}
           />
-          <ListRow
-            icon="information-outline"
-            tone="brand"
-            title={translate("settings.about.title")}
-            subtitle={translate("settings.about.summary")}
-            onPress={() => navigation.navigate("About")}
-          />
         </Section>
         <Section title={translate("backup.section")}>
           <ListRow
@@ -87,6 +80,15 @@ export function SettingsScreen() {
           />
           <ImportRow />
           <ExportRow />
+        </Section>
+        <Section title={translate("common.appName")}>
+          <ListRow
+            icon="information-outline"
+            tone="brand"
+            title={translate("settings.about.title")}
+            subtitle={translate("settings.about.summary")}
+            onPress={() => navigation.navigate("About")}
+          />
         </Section>
       </ScrollContent>
     </Screen>

@@ -33,14 +33,15 @@ function TrendBars({ trend }: { trend: MonthlyCosts[] }) {
       style={styles.bars}
     >
       {trend.map(({ month, costs }, index) => (
-        <View
-          key={month}
-          style={[
-            styles.bar,
-            index === trend.length - 1 && styles.currentBar,
-            { height: (MAX_BAR_HEIGHT * sumAllCosts(costs)) / maxMilli },
-          ]}
-        />
+        <View key={month} style={styles.track}>
+          <View
+            style={[
+              styles.bar,
+              index === trend.length - 1 && styles.currentBar,
+              { height: (MAX_BAR_HEIGHT * sumAllCosts(costs)) / maxMilli },
+            ]}
+          />
+        </View>
       ))}
     </Row>
   );
@@ -95,11 +96,13 @@ export function MonthHero({ summary }: { summary: MonthSummary }) {
 
 const useStyles = defineStyles(({ colors }) => ({
   bars: { height: MAX_BAR_HEIGHT, gap: 6 },
-  bar: {
-    width: BAR_WIDTH,
-    minHeight: 4,
+  track: {
+    height: MAX_BAR_HEIGHT,
+    justifyContent: "flex-end",
     borderRadius: radii.full,
-    backgroundColor: colors.heroMuted,
+    overflow: "hidden",
+    backgroundColor: colors.heroDecoration,
   },
+  bar: { width: BAR_WIDTH, borderRadius: radii.full, backgroundColor: colors.heroMuted },
   currentBar: { backgroundColor: colors.highlight },
 }));

@@ -176,6 +176,14 @@ describe("Spritmonitor", () => {
     ]);
   });
 
+  test("reads the costs file", async () => {
+    const { expenses } = await importCsv([
+      "Datum;Km-Stand;Kostenart;Kosten;Währung;Bemerkung",
+      "14.03.2026;20500;Versicherung;320,50;EUR;",
+    ]);
+    expect(expenses).toMatchObject([{ category: "insurance", costMilli: 320_500 }]);
+  });
+
   test("reads the English header", async () => {
     const header =
       "Date;Odometer;Trip;Quantity;Total price;Currency;Type;Tires;Roads;Driving style;Fuel;Note;Consumption";
