@@ -24,7 +24,7 @@ export async function readRouteFile(
   if (file.sizeBytes > MAX_FILE_SIZE_MB * 1_000_000) {
     throw new UserFacingError(translate("guidance.file.tooLarge", { limit: MAX_FILE_SIZE_MB }));
   }
-  const route = readGpxRoute(
+  const route = await readGpxRoute(
     new TextDecoder().decode(await fileStore.readBytes(file.uri)),
     translate,
   );

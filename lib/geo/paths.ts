@@ -1,6 +1,8 @@
 import { decode, encode } from "@googlemaps/polyline-codec";
 import simplify from "simplify-js";
 
+import { forEachSlice } from "@/lib/async/slices";
+
 import { type Coordinates, createLocalProjection } from "./coordinates";
 
 /** Douglas-Peucker is recursive and quadratic at worst, so a long path is simplified in chunks. */
@@ -34,5 +36,17 @@ export function simplifyPath<Point extends Coordinates>(
       if (keptVertices.has(vertex)) keptPoints.push(point);
     }
   }
+  return keptPoints;
+}
+
+/** Like `simplifyPath`, without blocking the event loop. */
+export async function simplifyPathInSlices<Point extends Coordinates>(
+  points: readonly Point[],
+  toleranceM: number,
+): Promise<Point[]> {
+  const keptPoints = points.slice(0, 1);
+  await forEachSlice(points.length - 1, CHUNK_SIZE, (startIndex, endIndex) =>
+    keptPoints.push(...simplifyPath(points.slice(startIndex, endIndex + 1), toleranceM).slice(1)),
+  );
   return keptPoints;
 }

@@ -1,35 +1,22 @@
-import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 
 import { UserFacingError } from "@/lib/errors";
 import type { Translate } from "@/locales";
 
-const REPEATED_TAGS = new Set(["trk", "trkseg", "trkpt", "rte", "rtept", "rpt", "wpt", "segment"]);
-
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  attributeNamePrefix: "",
-  removeNSPrefix: true,
-  parseTagValue: false,
-  jPath: false,
-  attributeValueProcessor: (name, value) =>
-    (name === "lat" || name === "lon") && value !== "" ? Number(value) : value,
-  // Also enables numeric character references.
-  htmlEntities: true,
-  isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && REPEATED_TAGS.has(name),
-});
+import { readXmlTree } from "./xmlTree";
 
 /** An element whose children are all optional. The parser gives an empty element as a string. */
 function defineContainer<Shape extends z.ZodRawShape>(shape: Shape) {
   return z.preprocess((value) => (typeof value === "object" ? value : {}), z.object(shape));
 }
 
-function defineList<Item extends z.ZodType>(item: Item) {
-  return z.array(item).default([]);
+/** A list whose items ITEM_PARSERS has already parsed. */
+function defineList<Item extends z.ZodType>() {
+  return z.custom<z.output<Item>[]>().default([]);
 }
 
 function defineDegrees(limit: number) {
-  return z.number().min(-limit).max(limit);
+  return z.string().trim().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
 }
 
 const text = z.string().catch("");
@@ -49,30 +36,43 @@ const describedPoint = position.extend({
     /** OsmAnd's index of the track point at which a leg starts. */
     trkpt_idx: text,
     /** Garmin's road geometry up to the next route point. */
-    RoutePointExtension: defineContainer({ rpt: defineList(position) }),
+    RoutePointExtension: defineContainer({ rpt: defineList<typeof position>() }),
   }),
 });
+
+/** An OsmAnd road, with its point count and the turn onto it. */
+const road = defineContainer({ turnType: text, length: text });
 
 const trackSegment = defineContainer({
-  trkpt: defineList(position),
+  trkpt: defineList<typeof position>(),
   extensions: defineContainer({
-    /** OsmAnd's roads, each with its point count and the turn onto it. */
-    route: defineContainer({
-      segment: defineList(defineContainer({ turnType: text, length: text })),
-    }),
+    route: defineContainer({ segment: defineList<typeof road>() }),
   }),
 });
 
-const documentSchema = z.object({
-  gpx: defineContainer({
-    metadata: defineContainer({ name: text }),
-    wpt: defineList(describedPoint),
-    rte: defineList(defineContainer({ name: text, rtept: defineList(describedPoint) })),
-    trk: defineList(defineContainer({ name: text, trkseg: defineList(trackSegment) })),
-  }),
+const route = defineContainer({ name: text, rtept: defineList<typeof describedPoint>() });
+const track = defineContainer({ name: text, trkseg: defineList<typeof trackSegment>() });
+
+const documentSchema = defineContainer({
+  metadata: defineContainer({ name: text }),
+  wpt: defineList<typeof describedPoint>(),
+  rte: defineList<typeof route>(),
+  trk: defineList<typeof track>(),
 });
 
-export type GpxDocument = z.output<typeof documentSchema>["gpx"];
+/** Each list item is parsed as its element closes, which spreads the work over the slices. */
+const ITEM_PARSERS = new Map<string, (element: unknown) => unknown>([
+  ["wpt", describedPoint.parse],
+  ["rte", route.parse],
+  ["rtept", describedPoint.parse],
+  ["rpt", position.parse],
+  ["trk", track.parse],
+  ["trkseg", trackSegment.parse],
+  ["trkpt", position.parse],
+  ["segment", road.parse],
+]);
+
+export type GpxDocument = z.output<typeof documentSchema>;
 export type GpxTrackSegment = z.output<typeof trackSegment>;
 export type GpxPoint = z.output<typeof describedPoint>;
 
@@ -81,19 +81,17 @@ export function toGpxCoordinates({ lat, lon }: z.output<typeof position>) {
 }
 
 /** Reads the parts of a GPX 1.0 or 1.1 file that guidance uses. Throws UserFacingError. */
-export function parseGpxDocument(xml: string, translate: Translate): GpxDocument {
+export async function parseGpxDocument(xml: string, translate: Translate): Promise<GpxDocument> {
   if (!/<(\w+:)?gpx[\s>/]/.test(xml)) throw new UserFacingError(translate("guidance.file.notGpx"));
-  // The parser accepts unclosed elements, so a truncated file would give a shorter route.
-  if (!/<\/(\w+:)?gpx\s*>/.test(xml))
-    throw new UserFacingError(translate("guidance.file.incomplete"));
-
-  let tree: unknown;
-  try {
-    tree = parser.parse(xml);
-  } catch (error) {
-    throw new UserFacingError(translate("guidance.file.damaged"), { cause: error });
+  const { gpx } = await readXmlTree(xml, ITEM_PARSERS).catch((error: unknown) => {
+    if (!(error instanceof z.ZodError)) throw error;
+    throw new UserFacingError(translate("guidance.file.badPoint"), { cause: error });
+  });
+  if (gpx === undefined) {
+    const hasEndTag = /<\/(\w+:)?gpx\s*>/.test(xml);
+    throw new UserFacingError(
+      translate(hasEndTag ? "guidance.file.damaged" : "guidance.file.incomplete"),
+    );
   }
-  const { data, error } = documentSchema.safeParse(tree);
-  if (error) throw new UserFacingError(translate("guidance.file.badPoint"), { cause: error });
-  return data.gpx;
+  return documentSchema.parse(gpx);
 }

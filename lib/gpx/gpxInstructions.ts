@@ -1,3 +1,4 @@
+import { forEachInSlices } from "@/lib/async/slices";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import type { Maneuver } from "@/lib/guidance/route";
 
@@ -74,13 +75,15 @@ function readPointInstruction(
 }
 
 /** Empty unless most of `points` are instructions: "Café on the left" does not make a cue sheet. */
-function listPointInstructions(
+async function listPointInstructions(
   points: GpxPoint[],
   acceptsWrittenManeuver: boolean,
-): GpxInstruction[] {
-  const instructions = points.flatMap(
-    (point) => readPointInstruction(point, acceptsWrittenManeuver) ?? [],
-  );
+): Promise<GpxInstruction[]> {
+  const instructions: GpxInstruction[] = [];
+  await forEachInSlices(points, (point) => {
+    const instruction = readPointInstruction(point, acceptsWrittenManeuver);
+    if (instruction) instructions.push(instruction);
+  });
   return instructions.length * 2 >= points.length ? instructions : [];
 }
 
@@ -109,14 +112,14 @@ function listRoadInstructions(
 }
 
 /** The file's own turn instructions in order, from the first source that has any. */
-export function listGpxInstructions(document: GpxDocument): GpxInstruction[] {
+export async function listGpxInstructions(document: GpxDocument): Promise<GpxInstruction[]> {
   const routePoints = document.rte.flatMap(({ rtept }) => rtept);
   const sources = [
-    listPointInstructions(routePoints, true),
+    await listPointInstructions(routePoints, true),
     document.trk
       .flatMap(({ trkseg }) => trkseg)
       .flatMap((segment, index) => listRoadInstructions(segment, document.rte[index]?.rtept ?? [])),
-    listPointInstructions(document.wpt, false),
+    await listPointInstructions(document.wpt, false),
   ];
   return sources.find((instructions) => instructions.length > 0) ?? [];
 }

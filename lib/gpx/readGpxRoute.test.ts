@@ -17,7 +17,8 @@ const PATH = createPath([0, 0], [0, 200], [200, 200], [200, 400]);
 const TRACK = formatGpxTrack(PATH);
 
 const readContent = (content) => readGpxRoute(formatGpx(content), translate);
-const listManeuvers = (content) => readContent(content).steps.map(({ maneuver }) => maneuver);
+const listManeuvers = async (content) =>
+  (await readContent(content)).steps.map(({ maneuver }) => maneuver);
 const formatRouteAtCorner = (content) => `<rte>${formatGpxPoint("rtept", PATH[1], content)}</rte>`;
 const formatOsmAndRoads = (roads) =>
   `<extensions><osmand:route>${roads}</osmand:route></extensions>`;
@@ -32,19 +33,19 @@ test.each([
     "a Garmin route",
     `<rte>${formatGpxPoint("rtept", PATH[0], `<extensions><gpxx:RoutePointExtension>${formatPoints("gpxx:rpt", PATH)}</gpxx:RoutePointExtension></extensions>`)}</rte>`,
   ],
-])("%s gives the geometry", (_, content) => {
-  expect(getLengthM(readContent(content).points)).toBeCloseTo(600, 0);
+])("%s gives the geometry", async (_, content) => {
+  expect(getLengthM((await readContent(content)).points)).toBeCloseTo(600, 0);
 });
 
-test("without instructions, turns come from the geometry", () => {
-  expect(listManeuvers(TRACK)).toEqual(["right", "left", "arrive"]);
+test("without instructions, turns come from the geometry", async () => {
+  expect(await listManeuvers(TRACK)).toEqual(["right", "left", "arrive"]);
 });
 
-test("a sweeping bend is not a turn", () => {
+test("a sweeping bend is not a turn", async () => {
   const arc = Array.from({ length: 32 }, (_, index) =>
     createPoint(100 * Math.cos(index / 10), 100 * Math.sin(index / 10)),
   );
-  expect(listManeuvers(formatGpxTrack(arc))).toEqual(["arrive"]);
+  expect(await listManeuvers(formatGpxTrack(arc))).toEqual(["arrive"]);
 });
 
 test.each([
@@ -58,26 +59,26 @@ test.each([
     ),
   ],
   ["a cue sheet", formatGpxPoint("wpt", PATH[1], "<type>Keep Right</type>") + TRACK],
-])("the turn codes of %s replace derived turns", (_, content) => {
-  expect(listManeuvers(content)).toEqual(["keepRight", "arrive"]);
+])("the turn codes of %s replace derived turns", async (_, content) => {
+  expect(await listManeuvers(content)).toEqual(["keepRight", "arrive"]);
 });
 
-test("an OsmAnd turn stays at its junction after a leg that repeats a point", () => {
+test("an OsmAnd turn stays at its junction after a leg that repeats a point", async () => {
   const roads = formatOsmAndRoads(
     '<segment length="2"/><segment length="2"/><segment length="2" startTrkptIdx="2" turnType="TL"/>',
   );
   const viaPoint = formatRouteAtCorner(
     "<extensions><osmand:trkpt_idx>2</osmand:trkpt_idx></extensions>",
   );
-  const { steps } = readContent(
+  const { steps } = await readContent(
     formatGpxTrack([...PATH.slice(0, 2), ...PATH.slice(1)], roads) + viaPoint,
   );
   expect(steps[0].offsetM).toBeCloseTo(400, 0);
 });
 
-test("a written instruction is kept", () => {
-  const [step] = readContent(
-    formatRouteAtCorner("<desc>rechts abbiegen auf M&#252;hlweg</desc>") + TRACK,
+test("a written instruction is kept", async () => {
+  const [step] = (
+    await readContent(formatRouteAtCorner("<desc>rechts abbiegen auf M&#252;hlweg</desc>") + TRACK)
   ).steps;
   expect(step).toEqual({
     maneuver: "right",
@@ -86,14 +87,14 @@ test("a written instruction is kept", () => {
   });
 });
 
-test("a street name does not decide the direction", () => {
+test("a street name does not decide the direction", async () => {
   expect(
-    listManeuvers(formatRouteAtCorner("<cmt>Turn right onto Links Road</cmt>") + TRACK)[0],
+    (await listManeuvers(formatRouteAtCorner("<cmt>Turn right onto Links Road</cmt>") + TRACK))[0],
   ).toBe("right");
 });
 
-test("a numbered via point is not a turn code", () => {
-  expect(listManeuvers(formatRouteAtCorner("<name>1</name>") + TRACK)).toEqual([
+test("a numbered via point is not a turn code", async () => {
+  expect(await listManeuvers(formatRouteAtCorner("<name>1</name>") + TRACK)).toEqual([
     "right",
     "left",
     "arrive",
@@ -112,19 +113,39 @@ test.each([
     formatGpx(formatGpxTrack([...PATH, { latitude: 91, longitude: 0 }])),
     /impossible position/,
   ],
-])("%s is refused with its cause", (_, xml, expected) => {
-  expect(() => readGpxRoute(xml, translate)).toThrow(expected);
+])("%s is refused with its cause", async (_, xml, expected) => {
+  await expect(readGpxRoute(xml, translate)).rejects.toThrow(expected);
 });
 
-test("an exported trip can be followed as a route", () => {
+test("an exported trip can be followed as a route", async () => {
   const xml = writeGpxTrack({ name: "Tour", note: null, segments: [createDrive(PATH)] });
-  expect(getLengthM(readGpxRoute(xml, translate).points)).toBeCloseTo(600, -1);
+  expect(getLengthM((await readGpxRoute(xml, translate)).points)).toBeCloseTo(600, -1);
 });
 
-test("markup in an exported name stays text", () => {
+test("markup in an exported name stays text", async () => {
   const name = 'A & B </name><x a="1">';
   expect(
-    readGpxRoute(writeGpxTrack({ name, note: null, segments: [createDrive(PATH)] }), translate)
-      .name,
+    (
+      await readGpxRoute(
+        writeGpxTrack({ name, note: null, segments: [createDrive(PATH)] }),
+        translate,
+      )
+    ).name,
   ).toBe(name);
+});
+
+test.each([
+  ["a bare ampersand", "Hills & lakes"],
+  ["CDATA", "<![CDATA[Hills & lakes]]>"],
+])("a name with %s is read", async (_, nameXml) => {
+  const { name } = await readContent(`<metadata><name>${nameXml}</name></metadata>${TRACK}`);
+  expect(name).toBe("Hills & lakes");
+});
+
+test("a track of many slices keeps every turn", async () => {
+  const staircase = Array.from({ length: 2502 }, (_, index) =>
+    createPoint(100 * Math.floor(index / 2), 100 * Math.ceil(index / 2)),
+  );
+  const expected = [...Array(1250).fill(["right", "left"]).flat(), "arrive"];
+  expect(await listManeuvers(formatGpxTrack(staircase))).toEqual(expected);
 });

@@ -1,6 +1,7 @@
+import { forEachInSlices } from "@/lib/async/slices";
 import { UserFacingError } from "@/lib/errors";
-import { simplifyPath } from "@/lib/geo/paths";
-import { deriveTurns } from "@/lib/guidance/deriveTurns";
+import { simplifyPathInSlices } from "@/lib/geo/paths";
+import { deriveTurnsInSlices } from "@/lib/guidance/deriveTurns";
 import {
   findBestMatch,
   getLengthM,
@@ -21,32 +22,39 @@ const SIMPLIFICATION_TOLERANCE_M = 2;
 const MIN_SPARSE_SPACING_M = 300;
 
 /** The tracks joined in file order; without a track, the routes. */
-function readPoints({ trk, rte }: GpxDocument): RoutePoint[] {
+async function readPoints({ trk, rte }: GpxDocument): Promise<RoutePoint[]> {
   const trackPoints = trk.flatMap(({ trkseg }) => trkseg).flatMap(({ trkpt }) => trkpt);
   const routePoints = rte
     .flatMap(({ rtept }) => rtept)
     .flatMap((point) => [point, ...point.extensions.RoutePointExtension.rpt]);
-  return measurePoints((trackPoints.length > 1 ? trackPoints : routePoints).map(toGpxCoordinates));
+  const points: RoutePoint[] = [];
+  await forEachInSlices(trackPoints.length > 1 ? trackPoints : routePoints, (point) =>
+    points.push(...measurePoints([toGpxCoordinates(point)], points.at(-1))),
+  );
+  return points;
 }
 
 /** Locates each instruction on the first pass of the route after the instruction before it. */
-function locateInstructions(geometry: RouteGeometry, instructions: GpxInstruction[]): RouteStep[] {
+async function locateInstructions(
+  geometry: RouteGeometry,
+  instructions: GpxInstruction[],
+): Promise<RouteStep[]> {
   const steps: RouteStep[] = [];
-  for (const { position, maneuver, instruction } of instructions) {
+  await forEachInSlices(instructions, ({ position, maneuver, instruction }) => {
     const previousOffsetM = steps.at(-1)?.offsetM ?? -1;
     const matches = listMatches({ ...geometry, isSparse: false }, position).filter(
       ({ offsetM }) => offsetM > previousOffsetM,
     );
     const match = findBestMatch(matches, previousOffsetM);
     if (match) steps.push({ offsetM: match.offsetM, maneuver, instruction });
-  }
+  });
   return steps.filter(({ offsetM }) => offsetM < getLengthM(geometry.points));
 }
 
 /** Throws UserFacingError, naming the cause, when `xml` holds no route to follow. */
-export function readGpxRoute(xml: string, translate: Translate): Route {
-  const document = parseGpxDocument(xml, translate);
-  const points = readPoints(document);
+export async function readGpxRoute(xml: string, translate: Translate): Promise<Route> {
+  const document = await parseGpxDocument(xml, translate);
+  const points = await readPoints(document);
   const lengthM = getLengthM(points);
   if (lengthM === 0) {
     const hasOnlyWaypoints = points.length === 0 && document.wpt.length > 0;
@@ -56,10 +64,10 @@ export function readGpxRoute(xml: string, translate: Translate): Route {
   }
 
   const geometry = {
-    points: simplifyPath(points, SIMPLIFICATION_TOLERANCE_M),
+    points: await simplifyPathInSlices(points, SIMPLIFICATION_TOLERANCE_M),
     isSparse: lengthM / (points.length - 1) >= MIN_SPARSE_SPACING_M,
   };
-  const fileSteps = locateInstructions(geometry, listGpxInstructions(document));
+  const fileSteps = await locateInstructions(geometry, await listGpxInstructions(document));
   const name = [document.metadata, ...document.trk, ...document.rte].find(
     (element) => element.name,
   )?.name;
@@ -67,7 +75,7 @@ export function readGpxRoute(xml: string, translate: Translate): Route {
     ...geometry,
     name: name?.slice(0, MAX_NAME_LENGTH) ?? null,
     steps: [
-      ...(fileSteps.length > 0 ? fileSteps : deriveTurns(points, geometry.points)),
+      ...(fileSteps.length > 0 ? fileSteps : await deriveTurnsInSlices(points, geometry.points)),
       { offsetM: lengthM, maneuver: "arrive", instruction: null },
     ],
   };

@@ -1,3 +1,4 @@
+import { forEachInSlices } from "@/lib/async/slices";
 import { getBearingDeg, wrapAngleDeg } from "@/lib/geo/coordinates";
 
 import { getLengthM, getPointAt, type Maneuver, type RoutePoint, type RouteStep } from "./route";
@@ -16,32 +17,46 @@ function classifyTurn(angleDeg: number): Maneuver {
   return isRight ? "slightRight" : "slightLeft";
 }
 
-/**
- * The abrupt changes of direction along `points`, of which only `candidates` are examined.
- * Of several close together, the sharpest counts.
- */
-export function deriveTurns(points: readonly RoutePoint[], candidates = points): RouteStep[] {
-  const lengthM = getLengthM(points);
-  const turns: { offsetM: number; angleDeg: number }[] = [];
-  for (const point of candidates) {
-    const { offsetM } = point;
-    if (offsetM < TURN_ARM_M || offsetM > lengthM - TURN_ARM_M) continue;
-    const angleDeg = wrapAngleDeg(
-      getBearingDeg(point, getPointAt(points, offsetM + TURN_ARM_M)) -
-        getBearingDeg(getPointAt(points, offsetM - TURN_ARM_M), point),
-    );
-    if (Math.abs(angleDeg) < MIN_ANGLES_DEG.slight) continue;
+interface Turn {
+  offsetM: number;
+  angleDeg: number;
+}
 
-    const previous = turns.at(-1);
-    if (!previous || offsetM - previous.offsetM >= MIN_TURN_SPACING_M) {
-      turns.push({ offsetM, angleDeg });
-    } else if (Math.abs(angleDeg) > Math.abs(previous.angleDeg)) {
-      turns[turns.length - 1] = { offsetM, angleDeg };
-    }
+/** Adds `point` to `turns` if the direction changes there. Of several close together, the sharpest counts. */
+function collectTurn(turns: Turn[], points: readonly RoutePoint[], point: RoutePoint): void {
+  const { offsetM } = point;
+  if (offsetM < TURN_ARM_M || offsetM > getLengthM(points) - TURN_ARM_M) return;
+  const angleDeg = wrapAngleDeg(
+    getBearingDeg(point, getPointAt(points, offsetM + TURN_ARM_M)) -
+      getBearingDeg(getPointAt(points, offsetM - TURN_ARM_M), point),
+  );
+  if (Math.abs(angleDeg) < MIN_ANGLES_DEG.slight) return;
+
+  const previous = turns.at(-1);
+  if (!previous || offsetM - previous.offsetM >= MIN_TURN_SPACING_M) {
+    turns.push({ offsetM, angleDeg });
+  } else if (Math.abs(angleDeg) > Math.abs(previous.angleDeg)) {
+    turns[turns.length - 1] = { offsetM, angleDeg };
   }
-  return turns.map(({ offsetM, angleDeg }) => ({
-    offsetM,
-    maneuver: classifyTurn(angleDeg),
-    instruction: null,
-  }));
+}
+
+function toRouteStep({ offsetM, angleDeg }: Turn): RouteStep {
+  return { offsetM, maneuver: classifyTurn(angleDeg), instruction: null };
+}
+
+/** The abrupt changes of direction along `points`. */
+export function deriveTurns(points: readonly RoutePoint[]): RouteStep[] {
+  const turns: Turn[] = [];
+  for (const point of points) collectTurn(turns, points, point);
+  return turns.map(toRouteStep);
+}
+
+/** Like `deriveTurns`, for a long route: it examines only `candidates`, and does not block the event loop. */
+export async function deriveTurnsInSlices(
+  points: readonly RoutePoint[],
+  candidates: readonly RoutePoint[],
+): Promise<RouteStep[]> {
+  const turns: Turn[] = [];
+  await forEachInSlices(candidates, (point) => collectTurn(turns, points, point));
+  return turns.map(toRouteStep);
 }

@@ -56,10 +56,11 @@ const MAX_DEVIATION_M = 50;
 /** The deviation allowed on a sparse route, relative to the segment's length. */
 const SPARSE_DEVIATION_RATIO = 0.4;
 
-export function measurePoints(points: readonly Coordinates[]): RoutePoint[] {
-  let offsetM = 0;
+/** With `previous`, the offsets continue from that point. */
+export function measurePoints(points: readonly Coordinates[], previous?: RoutePoint): RoutePoint[] {
+  let offsetM = previous?.offsetM ?? 0;
   return points.map((point, index) => {
-    offsetM += getDistanceM(points[index - 1] ?? point, point);
+    offsetM += getDistanceM(points[index - 1] ?? previous ?? point, point);
     return { latitude: point.latitude, longitude: point.longitude, offsetM };
   });
 }
