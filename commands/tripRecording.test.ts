@@ -6,6 +6,7 @@ import { tripFixes } from "@/db/schema/trips";
 import { listLiveSegments } from "@/db/tripFixes";
 import { getTrip } from "@/db/trips";
 import { listTrackSegments } from "@/db/tripTracks";
+import { getLengthM, measurePoints } from "@/lib/guidance/route";
 import { getSignalState } from "@/lib/trips/recording";
 import { measureDistanceKm } from "@/lib/trips/trace";
 import { createTestContext } from "@/test/context";
@@ -156,4 +157,20 @@ test("deleting the vehicle while recording leaves no fixes, even from a late bat
   await deleteVehicle(context, vehicleId);
   await recordDrive(context, THIRD_KM);
   expect(listStoredFixes()).toEqual([]);
+});
+
+test("a track of several slices is stored whole", async () => {
+  const staircase = Array.from({ length: 26 }, (_, index) =>
+    createPoint(1000 * Math.floor(index / 2), 1000 * Math.ceil(index / 2)),
+  );
+  await recordDrive(context, staircase);
+  const { distanceKm } = await finishAndGetTrip();
+  const [points] = listTrackSegments(context.database, tripId);
+  expect(getLengthM(measurePoints(points))).toBeCloseTo(distanceKm * 1000, -2);
+});
+
+test("a trip that is discarded while it is being saved stays deleted", async () => {
+  await recordDrive(context, FIRST_KM);
+  await Promise.all([finishTrip(context), deleteTrip(context, tripId)]);
+  expect(countVehicleRecords(context.database, vehicleId)).toEqual([]);
 });

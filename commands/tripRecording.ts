@@ -1,18 +1,17 @@
-import { eq } from "drizzle-orm";
-
 import { type Database, runTransaction } from "@/db/database";
 import { findLocationName } from "@/db/namedLocations";
 import { findOpenTrip, insertTripRoute, type OpenTrip, updateRecording } from "@/db/openTrip";
 import { tripRecordings, trips } from "@/db/schema/trips";
-import { listRecordedSegments } from "@/db/tripFixes";
+import { deleteClosedRecordings, listRecordedSegments } from "@/db/tripFixes";
 import { listConsumptionRates, type TripDefaults, updateTrip } from "@/db/trips";
-import { insertTrack } from "@/db/tripTracks";
+import { insertTrack, simplifyTrack } from "@/db/tripTracks";
 import { toLocalDateTime } from "@/lib/dates/localDate";
 import { UserFacingError } from "@/lib/errors";
 import { type Coordinates, getDistanceM } from "@/lib/geo/coordinates";
 import type { Route } from "@/lib/guidance/route";
 import { estimateTrip } from "@/lib/trips/estimate";
 import { closeIntervals, getRecordedDurationMs } from "@/lib/trips/recording";
+import type { TrackPoint } from "@/lib/trips/trace";
 import { type Destination, NAMED_LOCATION_RADIUS_M } from "@/lib/trips/trip";
 
 import type { CommandContext } from "./context";
@@ -119,10 +118,18 @@ function suggestDestination(
   return findLocationName(database, end) ?? (isAtTarget ? target.name : null);
 }
 
-/** Turns the open `trip` into a saved one with its recorded figures, track and suggested names. */
-export function closeRecording({ database, clock }: CommandContext, trip: OpenTrip): void {
+/** The track to pass to `closeRecording`. Empty unless `tripId` is the open trip. */
+export async function prepareTrack(database: Database, tripId: string): Promise<TrackPoint[][]> {
+  return simplifyTrack(await listRecordedSegments(database, tripId));
+}
+
+/** Turns the open `trip` into a saved one with its recorded figures, `segments` and suggested names. */
+export function closeRecording(
+  { database, clock }: CommandContext,
+  trip: OpenTrip,
+  segments: TrackPoint[][],
+): void {
   const { tripId, vehicleId, trace, target } = trip;
-  const segments = listRecordedSegments(database, tripId);
   const start = segments[0]?.[0];
   const distanceKm = trace.distanceM / 1000;
   runTransaction(database, () => {
@@ -135,11 +142,10 @@ export function closeRecording({ database, clock }: CommandContext, trip: OpenTr
       destination: suggestDestination(database, segments.at(-1)?.at(-1), target),
     });
     insertTrack(database, { id: tripId, distanceKm }, segments);
-    database.delete(tripRecordings).where(eq(tripRecordings.tripId, tripId)).run();
   });
 }
 
-/** Brings the receiver and the reminders up to date after a trip was saved or deleted. */
+/** Brings the receiver, the reminders and the stored fixes up to date after a trip was saved or deleted. */
 export async function syncAfterTripChange(
   context: CommandContext,
   vehicleIds: string[],
@@ -147,12 +153,21 @@ export async function syncAfterTripChange(
   // The change is already committed, so a failure of the receiver must not report it as failed.
   await syncTracking(context).catch(context.logError);
   for (const vehicleId of new Set(vehicleIds)) await syncVehicleReminders(context, vehicleId);
+  await deleteClosedRecordings(context.database).catch(context.logError);
 }
 
 /** Saves the open trip as it was recorded. */
 export async function finishTrip(context: CommandContext): Promise<void> {
-  const trip = findOpenTrip(context.database);
-  if (!trip) return;
-  closeRecording(context, trip);
+  const { database, clock } = context;
+  const stoppedTrip = findOpenTrip(database);
+  if (!stoppedTrip) return;
+  // The pause keeps new fixes from extending the track while it is prepared.
+  markPaused(database, stoppedTrip, { timeMs: clock.getNow().getTime(), wasInterrupted: false });
+  const segments = await prepareTrack(database, stoppedTrip.tripId);
+
+  // Another command can have saved or deleted the trip during the await.
+  const trip = findOpenTrip(database);
+  if (trip?.tripId !== stoppedTrip.tripId) return;
+  closeRecording(context, trip, segments);
   await syncAfterTripChange(context, [trip.vehicleId]);
 }

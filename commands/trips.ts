@@ -12,7 +12,7 @@ import { estimateEditedTrip } from "@/lib/trips/estimate";
 import type { TripInput } from "@/lib/trips/tripForm";
 
 import type { CommandContext } from "./context";
-import { closeRecording, syncAfterTripChange } from "./tripRecording";
+import { closeRecording, prepareTrack, syncAfterTripChange } from "./tripRecording";
 
 /** Only changed names are remembered: storing suggested ones would spread a name 200 m per trip. */
 function rememberLocationNames(database: Database, input: TripInput, previous: Trip): void {
@@ -37,9 +37,10 @@ export async function saveTrip(
     input,
     previous,
   );
+  const segments = await prepareTrack(database, id);
   runTransaction(database, () => {
     const openTrip = findOpenTrip(database);
-    if (openTrip?.tripId === id) closeRecording(context, openTrip);
+    if (openTrip?.tripId === id) closeRecording(context, openTrip, segments);
     if (previous) rememberLocationNames(database, input, previous);
     upsertRow(database, trips, { ...input, ...estimate, id, state: "saved" });
   });

@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, ne } from "drizzle-orm";
 
 import { INITIAL_PROGRESS } from "@/lib/guidance/progress";
 import type { Route } from "@/lib/guidance/route";
@@ -17,12 +17,12 @@ export type OpenTrip = RecordingRow & Recording & Pick<Trip, "vehicleId" | "purp
 /** The trip that is recording or paused. */
 export function findOpenTrip(database: Database): OpenTrip | null {
   const { vehicleId, purpose, state } = trips;
-  // A cross join fixes the join order, so SQLite starts from the table with at most one row.
+  // A cross join fixes the join order, so SQLite starts from the nearly empty table.
   const row = database
     .select({ ...getTableColumns(tripRecordings), vehicleId, purpose, state })
     .from(tripRecordings)
     .crossJoin(trips)
-    .where(eq(trips.id, tripRecordings.tripId))
+    .where(and(eq(trips.id, tripRecordings.tripId), ne(state, "saved")))
     .get();
   if (!row) return null;
   const lastFix = findLastFix(database, row.tripId);

@@ -1,5 +1,6 @@
-import { and, between, desc, eq, gte, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, between, desc, eq, gte, type SQL, sql } from "drizzle-orm";
 
+import { forEachSlice } from "@/lib/async/slices";
 import { findInterval, type Recording } from "@/lib/trips/recording";
 import {
   advanceTrace,
@@ -12,11 +13,12 @@ import {
 } from "@/lib/trips/trace";
 
 import { type Database, runTransaction } from "./database";
-import { insertRows } from "./rows";
-import { tripFixes } from "./schema/trips";
+import { countRows, insertRows } from "./rows";
+import { tripFixes, tripRecordings, trips } from "./schema/trips";
 
 /** The live track has this many of the newest points, and at most as many of the older ones. */
 const LIVE_POINT_COUNT = 200;
+const FIXES_PER_STATEMENT = 500;
 
 export type StoredFix = typeof tripFixes.$inferSelect;
 type TripRecording = Recording & { tripId: string };
@@ -100,23 +102,41 @@ export function storeFixes(
   );
 }
 
-function listSegments(database: Database, tripId: string, condition: SQL): TrackPoint[][] {
+type PointsBySegment = Map<number, TrackPoint[]>;
+
+/** Appends the track points that match `condition` to their segments. */
+function readPoints(
+  database: Database,
+  tripId: string,
+  condition: SQL,
+  segments: PointsBySegment,
+): void {
   const rows = database.values<[number, number, number, number]>(sql`
     select segment_index, latitude, longitude, time_ms from ${tripFixes}
     where ${matchFixes(tripId, condition)} order by point_index
   `);
-  const segments = new Map<number, TrackPoint[]>();
   for (const [segmentIndex, latitude, longitude, timeMs] of rows) {
     const points = segments.get(segmentIndex) ?? [];
     points.push({ latitude, longitude, timeMs });
     segments.set(segmentIndex, points);
   }
+}
+
+function listDrawableSegments(segments: PointsBySegment): TrackPoint[][] {
   return [...segments.values()].filter((points) => points.length > 1);
 }
 
-/** The whole track of the open trip, as its stretches between pauses. */
-export function listRecordedSegments(database: Database, tripId: string): TrackPoint[][] {
-  return listSegments(database, tripId, isNotNull(tripFixes.pointIndex));
+/** The whole track of the open trip, as its stretches between pauses. It does not block the event loop. */
+export async function listRecordedSegments(
+  database: Database,
+  tripId: string,
+): Promise<TrackPoint[][]> {
+  const segments: PointsBySegment = new Map();
+  const pointCount = findLastFix(database, tripId)?.trace.pointCount ?? 0;
+  await forEachSlice(pointCount, FIXES_PER_STATEMENT, (startIndex, endIndex) =>
+    readPoints(database, tripId, between(tripFixes.pointIndex, startIndex, endIndex - 1), segments),
+  );
+  return listDrawableSegments(segments);
 }
 
 /** The track of the open trip with its older part thinned out, so its size has an upper bound. */
@@ -129,9 +149,30 @@ export function listLiveSegments(
   const indices: number[] = [];
   for (let index = 0; index < olderCount; index += stride) indices.push(index);
   for (let index = olderCount; index < trace.pointCount; index++) indices.push(index);
-  return listSegments(
+  const segments: PointsBySegment = new Map();
+  readPoints(
     database,
     tripId,
     sql`point_index in (select value from json_each(${JSON.stringify(indices)}))`,
+    segments,
   );
+  return listDrawableSegments(segments);
+}
+
+/** Deletes the recordings of saved trips with their fixes, without blocking the event loop. */
+export async function deleteClosedRecordings(database: Database): Promise<void> {
+  const recordings = database
+    .select({ tripId: tripRecordings.tripId })
+    .from(tripRecordings)
+    .crossJoin(trips)
+    .where(and(eq(trips.id, tripRecordings.tripId), eq(trips.state, "saved")))
+    .all();
+  for (const { tripId } of recordings) {
+    const isOfTrip = matchFixes(tripId);
+    const isInSlice = sql`rowid in (select rowid from ${tripFixes} where ${isOfTrip} limit ${FIXES_PER_STATEMENT})`;
+    await forEachSlice(countRows(database, tripFixes, isOfTrip), FIXES_PER_STATEMENT, () =>
+      database.delete(tripFixes).where(isInSlice).run(),
+    );
+    database.delete(tripRecordings).where(eq(tripRecordings.tripId, tripId)).run();
+  }
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull } from "drizzle-orm";
 
-import { decodePath, encodePath, simplifyPath } from "@/lib/geo/paths";
+import { yieldToEventLoop } from "@/lib/async/yieldToEventLoop";
+import { decodePath, encodePath, simplifyPath, simplifyPathInSlices } from "@/lib/geo/paths";
 import type { TrackPoint } from "@/lib/trips/trace";
 
 import type { Database } from "./database";
@@ -12,6 +13,16 @@ const TRACK_TOLERANCE_M = 2;
 const PREVIEW_TOLERANCE_M_PER_KM = 8;
 const ROAD_TRIP_COUNT = 40;
 
+/** Reduces recorded `segments` to the points worth storing, without blocking the event loop. */
+export async function simplifyTrack(segments: TrackPoint[][]): Promise<TrackPoint[][]> {
+  const simplifiedSegments: TrackPoint[][] = [];
+  for (const points of segments) {
+    if (simplifiedSegments.length > 0) await yieldToEventLoop();
+    simplifiedSegments.push(await simplifyPathInSlices(points, TRACK_TOLERANCE_M));
+  }
+  return simplifiedSegments;
+}
+
 /** Stores `segments` as the track of `trip`, and its outline on the trip. Call it inside a transaction. */
 export function insertTrack(
   database: Database,
@@ -19,18 +30,14 @@ export function insertTrack(
   segments: TrackPoint[][],
 ): void {
   if (segments.length === 0) return;
-  const simplifiedSegments = segments.map((points) => simplifyPath(points, TRACK_TOLERANCE_M));
-  const rows = simplifiedSegments.map((points) => {
+  const rows = segments.map((points) => {
     const startMs = points[0]?.timeMs ?? 0;
     const elapsedSeconds = points.map(({ timeMs }) => Math.round((timeMs - startMs) / 1000));
     return { tripId: trip.id, startMs, path: encodePath(points), elapsedSeconds };
   });
   insertRows(database, tripSegments, rows);
 
-  const outline = simplifyPath(
-    simplifiedSegments.flat(),
-    trip.distanceKm * PREVIEW_TOLERANCE_M_PER_KM,
-  );
+  const outline = simplifyPath(segments.flat(), trip.distanceKm * PREVIEW_TOLERANCE_M_PER_KM);
   updateTrip(database, trip.id, { previewPath: encodePath(outline) });
 }
 
