@@ -27,7 +27,7 @@ const listPendingTimes = async () =>
   (await context.notifier.listPendingNotifications()).map(({ time }) => time);
 
 describe("a distance reminder", () => {
-  beforeEach(() => addReminder(context, vehicleId, { everyKm: 5000 }));
+  beforeEach(() => addReminder(context, vehicleId, { everyKm: 5000, lastOdometerKm: 10_000 }));
 
   test("notifies once per change of state", async () => {
     await addFillUps(

@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 
 import { runTransaction } from "@/db/database";
 import { getOdometerKmOn } from "@/db/odometerCheck";
-import { getReminderRule } from "@/db/reminders";
+import { findEqualReminderRule, getReminderRule } from "@/db/reminders";
 import { upsertRow } from "@/db/rows";
 import { reminders } from "@/db/schema/reminders";
 import { getVehicle } from "@/db/vehicles";
@@ -29,7 +29,10 @@ function resolveStart(
   };
 }
 
-/** Creates one reminder for each vehicle. A typed odometer applies only to a single vehicle. */
+/**
+ * Creates one reminder for each vehicle. A typed odometer applies only to a single vehicle.
+ * A vehicle that already has an equal reminder keeps it, with the typed start if there is one.
+ */
 export async function createReminders(
   context: CommandContext,
   input: ReminderInput,
@@ -43,14 +46,10 @@ export async function createReminders(
         vehicleId,
         vehicleIds.length === 1 ? input : { lastDate },
       );
-      upsertRow(database, reminders, {
-        id: generateId(),
-        vehicleId,
-        type,
-        everyKm,
-        everyMonths,
-        ...start,
-      });
+      const rule = { vehicleId, type, everyKm, everyMonths };
+      const existing = findEqualReminderRule(database, rule);
+      if (existing && start.isStartAssumed) continue;
+      upsertRow(database, reminders, { ...rule, ...start, id: existing?.id ?? generateId() });
     }
   });
   await syncReminders(context);

@@ -149,7 +149,7 @@ describe("filters", () => {
 
 describe("with a reminder due 1000 km after the last reading", () => {
   beforeEach(async () => {
-    await addReminder(context, vehicleId, { everyKm: 5000 });
+    await addReminder(context, vehicleId, { everyKm: 5000, lastOdometerKm: 10_000 });
     await addFillUp(context, vehicleId, { odometerKm: 14_000 });
   });
 

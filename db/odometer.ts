@@ -1,6 +1,7 @@
 import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { ALL_TIME, type Period } from "@/lib/dates/period";
+import { MAX_UNCONFIRMED_JUMP_KM } from "@/lib/odometer/readings";
 
 import { cacheQuery, type Database } from "./database";
 import { type Scope, selectTotal } from "./filters";
@@ -19,7 +20,7 @@ export const READING_TABLES = [
   { source: "expense", table: expenses, hasTime: false },
 ] as const;
 
-type PeriodBounds = Record<keyof Period, string | Placeholder>;
+type PeriodBounds = Record<keyof Period, string | Placeholder | SQL>;
 type ReadingColumn = "odometer_km" | "date";
 
 /**
@@ -47,6 +48,18 @@ export function selectEdgeReading(
 /** The highest reading of the enclosing query's `vehicles` row. */
 export function selectCurrentOdometerKm(): SQL<number> {
   return sql`coalesce(${selectEdgeReading("odometer_km", "last", ALL_TIME)}, vehicles.start_odometer_km)`;
+}
+
+/**
+ * The starting odometer of the enclosing query's `vehicles` row. A zero far below the first
+ * reading was left empty, so that reading replaces it.
+ */
+export function selectInitialOdometerKm(): SQL<number> {
+  const firstKm = selectEdgeReading("odometer_km", "first", ALL_TIME);
+  return sql`case
+    when vehicles.start_odometer_km = 0 and ${firstKm} > ${MAX_UNCONFIRMED_JUMP_KM} then ${firstKm}
+    else vehicles.start_odometer_km
+  end`;
 }
 
 /** `column` of the reading that `period` starts from: the last one before it or, with none, the first one in it. */

@@ -29,7 +29,7 @@ test.each([
   [15_001, "overdue"],
 ])("due at 15000 km, the state at %p km is %s", async (odometerKm, expected) => {
   await addReminder(context, vehicleId, { everyKm: 5000 });
-  await addFillUp(context, vehicleId, { odometerKm });
+  await addFillUp(context, vehicleId, { date: "2027-01-08T12:00:00", odometerKm });
   expect(getStatus().state).toBe(expected);
 });
 
@@ -111,4 +111,45 @@ describe("last done on 1 June 2026, every 6 months", () => {
     await deleteService(context, (await addService(context, vehicleId)).id);
     expect(getStatus().dueDate).toBe("2027-03-01");
   });
+});
+
+describe("a reminder with no typed odometer", () => {
+  test.each([null, "2026-11-01"])(
+    "last done on %p, counts from the first reading when the starting odometer was left empty",
+    async (lastDate) => {
+      await addVehicle(context, { id: vehicleId, startOdometerKm: 0 });
+      await addReminder(context, vehicleId, { everyKm: 5000, lastDate });
+      await addFillUp(context, vehicleId, { date: "2027-01-09T12:00:00", odometerKm: 85_000 });
+      expect(getStatus("2027-01-09").remainingKm).toBe(5000);
+    },
+  );
+
+  test("recovers when a mistyped reading is corrected", async () => {
+    const id = await addFillUp(context, vehicleId, { odometerKm: 105_000 });
+    await addReminder(context, vehicleId, { everyKm: 5000 });
+    await addFillUp(context, vehicleId, { id, odometerKm: 10_500 });
+    expect(getStatus().remainingKm).toBe(5000);
+  });
+
+  test("does not count history that is entered afterwards", async () => {
+    await addReminder(context, vehicleId, { everyKm: 5000 });
+    await addFillUp(context, vehicleId, { date: "2026-06-01T12:00:00", odometerKm: 60_000 });
+    expect(getStatus().remainingKm).toBe(5000);
+  });
+});
+
+test("creating a reminder that a vehicle already has keeps the existing one", async () => {
+  await addReminder(context, vehicleId, { everyMonths: 6, lastDate: "2026-08-31" });
+  await addReminder(context, vehicleId, { everyMonths: 6 });
+  const dueDates = listReminders(context.database, "2027-01-08").map(
+    ({ status }) => status.dueDate,
+  );
+  expect(dueDates).toEqual(["2027-02-28"]);
+});
+
+test("the reminder of a brand-new vehicle counts from zero", async () => {
+  await addVehicle(context, { id: vehicleId, startOdometerKm: 0 });
+  await addReminder(context, vehicleId, { everyKm: 5000 });
+  await addFillUp(context, vehicleId, { date: "2027-01-20T12:00:00", odometerKm: 600 });
+  expect(getStatus("2027-01-20").remainingKm).toBe(4400);
 });

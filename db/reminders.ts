@@ -1,11 +1,12 @@
 import { and, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 
 import { type LocalDate } from "@/lib/dates/localDate";
+import { ALL_TIME } from "@/lib/dates/period";
 import type { DocumentReminder, Reminder, ServiceReminder } from "@/lib/reminders/reminder";
 import { compareUrgency, computeExpiryStatus, computeServiceStatus } from "@/lib/reminders/status";
 
 import { cacheQuery, type Database } from "./database";
-import { selectCurrentOdometerKm } from "./odometer";
+import { selectCurrentOdometerKm, selectEdgeReading, selectInitialOdometerKm } from "./odometer";
 import { getOdometerKmOn } from "./odometerCheck";
 import { requireRow } from "./rows";
 import { documents } from "./schema/documents";
@@ -21,6 +22,25 @@ export function getReminderRule(database: Database, id: string): ReminderRule {
   );
 }
 
+/** The rule that has the same vehicle, type and intervals as `rule`. */
+export function findEqualReminderRule(
+  database: Database,
+  rule: Pick<ReminderRule, "vehicleId" | "type" | "everyKm" | "everyMonths">,
+): ReminderRule | undefined {
+  return database
+    .select()
+    .from(reminders)
+    .where(
+      and(
+        eq(reminders.vehicleId, rule.vehicleId),
+        eq(reminders.type, rule.type),
+        sql`${reminders.everyKm} is ${rule.everyKm}`,
+        sql`${reminders.everyMonths} is ${rule.everyMonths}`,
+      ),
+    )
+    .get();
+}
+
 /** A rule with the point that it counts from. `lastKm` is null for a service without a usable reading. */
 interface AnchoredRule extends Pick<ReminderRule, "id" | "type" | "everyKm" | "everyMonths"> {
   lastServiceId: string | null;
@@ -28,13 +48,33 @@ interface AnchoredRule extends Pick<ReminderRule, "id" | "type" | "everyKm" | "e
   lastKm: number | null;
 }
 
+function selectOdometerKmBefore(end: SQL): SQL {
+  const readingKm = selectEdgeReading("odometer_km", "last", { start: ALL_TIME.start, end });
+  return sql`coalesce(${readingKm}, ${selectInitialOdometerKm()})`;
+}
+
+/**
+ * An assumed start is a copy of the odometer, which can be corrected or first entered afterwards,
+ * so it is clamped to the readings of its day. So is a zero copied from an empty starting odometer.
+ */
+const RULE_START_KM = sql`case
+  when rule.is_start_assumed
+    or (rule.start_odometer_km = 0 and vehicles.start_odometer_km = 0
+      and ${selectInitialOdometerKm()} > 0)
+  then max(
+    ${selectOdometerKmBefore(sql`rule.start_date`)},
+    min(rule.start_odometer_km, ${selectOdometerKmBefore(sql`date(rule.start_date, '+1 day')`)})
+  )
+  else rule.start_odometer_km
+end`;
+
 /** The rules of the enclosing query's vehicle. One JSON value per vehicle is far cheaper to read than a row per rule. */
 const ANCHORED_RULES = sql`(
   select json_group_array(json_object(
     'id', rule.id, 'type', rule.type, 'everyKm', rule.every_km, 'everyMonths', rule.every_months,
     'lastServiceId', service.id, 'lastDate', coalesce(service.date, rule.start_date),
     'lastKm', case
-      when service.id is null then rule.start_odometer_km
+      when service.id is null then ${RULE_START_KM}
       when not service.needs_review then service.odometer_km
     end
   ))
