@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { buildEfficiencyHeadline } from "@/lib/analytics/headlines";
 import { rankVehicles } from "@/lib/analytics/ranking";
 import { buildEfficiencySeries } from "@/lib/analytics/series";
-import { buildSpendBars } from "@/lib/analytics/spendBars";
+import { buildSpendBars, computeMonthlyAverageMilli } from "@/lib/analytics/spendBars";
 import { sumAllCosts } from "@/lib/costs/costs";
 import { addDays } from "@/lib/dates/localDate";
 import { ALL_TIME } from "@/lib/dates/period";
@@ -11,7 +11,13 @@ import { resolvePreviousPeriod } from "@/lib/dates/periodChoice";
 import { createTestContext } from "@/test/context";
 import { addExpense, addFillUp, addFillUps, addService, addVehicle } from "@/test/records";
 
-import { getTotals, listFleetFigures, listFuelPoints, listScopeMonths } from "./analytics";
+import {
+  getFirstRecordedMonth,
+  getTotals,
+  listFleetFigures,
+  listFuelPoints,
+  listScopeMonths,
+} from "./analytics";
 import { listEfficiencyDrops } from "./efficiencyDrop";
 
 const TODAY = "2027-01-08";
@@ -197,4 +203,18 @@ test.each([
   ],
 ])("%j is compared with an equally long earlier period", (choice, expected) => {
   expect(resolvePreviousPeriod(choice, TODAY)).toEqual(expected);
+});
+
+test("the monthly average leaves out the months before the first record", async () => {
+  const { database } = context;
+  const vehicleId = await addVehicle(context);
+  await addExpense(context, vehicleId, { date: "2026-12-05", costMilli: 600_000 });
+  const period = { start: "2026-08-01", end: "2027-02-01" };
+  const months = listScopeMonths(database, { vehicleId, period }, TODAY);
+  const firstMonth = getFirstRecordedMonth(database, vehicleId, TODAY);
+  expect(computeMonthlyAverageMilli(months, firstMonth)).toBe(300_000);
+});
+
+test("a deleted vehicle has no efficiency drop", () => {
+  expect(listEfficiencyDrops(context.database, "deleted", context.settings)).toEqual([]);
 });

@@ -8,7 +8,7 @@ import {
 } from "@/lib/analytics/analytics";
 import type { VehicleFigures } from "@/lib/analytics/ranking";
 import { type MonthlyCosts, sumAllCosts } from "@/lib/costs/costs";
-import type { LocalDate } from "@/lib/dates/localDate";
+import { getMonthPart, type LocalDate, type LocalMonth } from "@/lib/dates/localDate";
 import { ALL_TIME, getMonthSpan, type Period } from "@/lib/dates/period";
 import { findTank, getAmountUnit, getTank, type Tank } from "@/lib/fuel/fuelTypes";
 import type { CngUnit } from "@/lib/units/units";
@@ -143,4 +143,13 @@ export function listFleetFigures(database: Database, period: Period): FleetVehic
       ({ vehicle, distanceKm, costs }) =>
         !vehicle.isArchived || distanceKm + sumAllCosts(costs) > 0,
     );
+}
+
+/** The first month that has a record, or else the month of `today`. */
+export function getFirstRecordedMonth(
+  database: Database,
+  vehicleId: string | null,
+  today: LocalDate,
+): LocalMonth {
+  return getMonthPart(getRecordedMonths(database, vehicleId, today).start);
 }

@@ -8,7 +8,7 @@ import type { Database } from "./database";
 import { findAverageEfficiency } from "./efficiency";
 import { matchChain, NEWEST_FIRST } from "./fuelChain";
 import { fuelEntries } from "./schema/fuel";
-import { getVehicle } from "./vehicles";
+import { listVehicles } from "./vehicles";
 
 const RECENT_INTERVAL_COUNT = 3;
 const MIN_DECLINE = 0.1;
@@ -27,7 +27,9 @@ export function listEfficiencyDrops(
   vehicleId: string,
   settings: UnitSettings,
 ): EfficiencyDrop[] {
-  return listTanks(getVehicle(database, vehicleId)).flatMap((vehicleTank) => {
+  // A tab that regains focus reads once more for a vehicle that was deleted meanwhile.
+  const tanks = listVehicles(database, vehicleId).flatMap(listTanks);
+  return tanks.flatMap((vehicleTank) => {
     const { tank, amountUnit } = vehicleTank;
     const average = findAverageEfficiency(database, vehicleId, vehicleTank);
     if (!average || average.isEstimate) return [];

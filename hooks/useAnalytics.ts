@@ -1,4 +1,10 @@
-import { getTotals, listFleetFigures, listFuelPoints, listScopeMonths } from "@/db/analytics";
+import {
+  getFirstRecordedMonth,
+  getTotals,
+  listFleetFigures,
+  listFuelPoints,
+  listScopeMonths,
+} from "@/db/analytics";
 import { getCosts } from "@/db/costs";
 import { listEfficiencyDrops } from "@/db/efficiencyDrop";
 import type { Scope } from "@/db/filters";
@@ -22,6 +28,7 @@ export function useAnalytics(vehicleId: string | null, periodChoice: PeriodChoic
       previousPeriod,
       previousTotals: previousPeriod && getTotals(database, { vehicleId, period: previousPeriod }),
       months: listScopeMonths(database, scope, today),
+      firstRecordedMonth: getFirstRecordedMonth(database, vehicleId, today),
       fuelPoints: listFuelPoints(database, scope),
       drops: vehicleId === null ? [] : listEfficiencyDrops(database, vehicleId, settings),
     };

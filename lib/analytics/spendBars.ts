@@ -1,4 +1,4 @@
-import { addCosts, type Costs, type MonthlyCosts } from "@/lib/costs/costs";
+import { addCosts, sumAllCosts, type Costs, type MonthlyCosts } from "@/lib/costs/costs";
 import type { LocalMonth } from "@/lib/dates/localDate";
 import type { Formatter } from "@/lib/format/localization";
 
@@ -42,4 +42,15 @@ export function buildSpendBars(months: readonly MonthlyCosts[], formatter: Forma
       .map(formatter.formatShortMonthAndYear)
       .join(" – "),
   }));
+}
+
+/** The average spend of `months`, without those from before the user kept records. */
+export function computeMonthlyAverageMilli(
+  months: readonly MonthlyCosts[],
+  firstRecordedMonth: LocalMonth,
+): number {
+  const recordedMonths = months.filter(({ month }) => month >= firstRecordedMonth);
+  return (
+    recordedMonths.reduce((sum, { costs }) => sum + sumAllCosts(costs), 0) / recordedMonths.length
+  );
 }

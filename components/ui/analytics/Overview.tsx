@@ -117,7 +117,9 @@ export function Overview({ analytics }: { analytics: Analytics }) {
           )}
         </ChartCard>
       )}
-      {totalMilli > 0 && <SpendChart months={months} totalMilli={totalMilli} />}
+      {totalMilli > 0 && (
+        <SpendChart months={months} firstRecordedMonth={analytics.firstRecordedMonth} />
+      )}
       {totalMilli > 0 && <BreakdownChart costs={totals.costs} />}
       {group && (
         <ChartCard

@@ -6,7 +6,11 @@ import { Text } from "@/components/ui/primitives";
 import { CATEGORY_COLORS } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useTheme } from "@/hooks/useTheme";
-import { buildSpendBars, getMonthsPerBar } from "@/lib/analytics/spendBars";
+import {
+  buildSpendBars,
+  computeMonthlyAverageMilli,
+  getMonthsPerBar,
+} from "@/lib/analytics/spendBars";
 import {
   buildCosts,
   COST_CATEGORIES,
@@ -14,6 +18,7 @@ import {
   type MonthlyCosts,
   sumAllCosts,
 } from "@/lib/costs/costs";
+import type { LocalMonth } from "@/lib/dates/localDate";
 import { joinDetails } from "@/lib/text/joinDetails";
 import { fromMilli } from "@/lib/units/money";
 
@@ -24,7 +29,12 @@ const TOP_CORNERS = { topLeft: 6, topRight: 6 };
 /** With fewer bars, each keeps the width that it would have among this many. */
 const MIN_BAR_SLOTS = 6;
 
-export function SpendChart({ months, totalMilli }: { months: MonthlyCosts[]; totalMilli: number }) {
+interface SpendChartProps {
+  months: MonthlyCosts[];
+  firstRecordedMonth: LocalMonth;
+}
+
+export function SpendChart({ months, firstRecordedMonth }: SpendChartProps) {
   const { translate, formatter } = useLocalization();
   const { colors } = useTheme();
   const axisProps = useValueAxis();
@@ -49,7 +59,7 @@ export function SpendChart({ months, totalMilli }: { months: MonthlyCosts[]; tot
         getMonthsPerBar(months.length) === 1 ? "analytics.monthlySpend" : "analytics.spendOverTime",
       )}
       detail={translate("analytics.perMonth", {
-        amount: formatter.formatWholeMoney(totalMilli / months.length),
+        amount: formatter.formatWholeMoney(computeMonthlyAverageMilli(months, firstRecordedMonth)),
       })}
     >
       <ColumnChart
