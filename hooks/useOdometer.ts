@@ -28,7 +28,7 @@ export function useManualReadings(vehicleId: string) {
 
 interface ReviewOptions {
   /** The record before the edit. Its accepted reading needs no second confirmation. */
-  stored?: { odometerKm: number | null; needsReview: boolean } | null;
+  stored?: { vehicleId: string; odometerKm: number | null; needsReview: boolean } | null;
   /** Receives the message of a conflict at its odometer field. */
   form: {
     setError(
@@ -62,7 +62,9 @@ export function useOdometerReview() {
       form.setError("odometerKm", { message }, { shouldFocus: true });
       return false;
     }
-    if (candidate.odometerKm === stored?.odometerKm && !stored.needsReview) return true;
+    const isUnchanged =
+      candidate.vehicleId === stored?.vehicleId && candidate.odometerKm === stored.odometerKm;
+    if (isUnchanged && !stored.needsReview) return true;
 
     const { name, startOdometerKm } = getVehicle(database, candidate.vehicleId);
     const odometer = formatReading(candidate.odometerKm);

@@ -142,7 +142,7 @@ export function ReportsScreen({
           icon="map-marker-path"
           title={translate("reports.mileage")}
           subtitle={translate("reports.mileageContents")}
-          onPress={() => navigation.navigate("MileageClaim", {})}
+          onPress={() => navigation.navigate("MileageClaim", { vehicleId })}
         />
       </ScrollContent>
       <ScreenFooter>

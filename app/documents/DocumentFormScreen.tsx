@@ -61,6 +61,7 @@ function DocumentForm({
   const offerNotifications = useOfferNotifications();
   const nextExpiryDate = suggestRenewedExpiry(stored?.expiryDate ?? today, today);
 
+  const initialExpiryDate = isRenewal ? nextExpiryDate : (stored?.expiryDate ?? null);
   const form = useForm({
     resolver: zodResolver(createDocumentFormSchema(translate)),
     defaultValues: {
@@ -68,7 +69,7 @@ function DocumentForm({
       vehicleId: stored ? stored.vehicleId : vehicleId,
       name: stored?.name ?? "",
       number: stored?.number ?? "",
-      expiryDate: isRenewal ? nextExpiryDate : (stored?.expiryDate ?? null),
+      expiryDate: initialExpiryDate,
       photos: stored?.photoPaths.map(toStoredPhoto) ?? [],
     },
   });
@@ -137,7 +138,7 @@ function DocumentForm({
         hint={translate("documents.form.expiresHint")}
         value={values.expiryDate !== null}
         onChange={(expires) =>
-          updateValues({ expiryDate: expires ? (stored?.expiryDate ?? nextExpiryDate) : null })
+          updateValues({ expiryDate: expires ? (initialExpiryDate ?? nextExpiryDate) : null })
         }
       />
       {values.expiryDate !== null && (

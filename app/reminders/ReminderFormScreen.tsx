@@ -12,8 +12,10 @@ import {
   Row,
   Section,
   Text,
+  TextButton,
 } from "@/components/ui/primitives";
 import { ServiceTypeField } from "@/components/ui/service/ServiceTypeField";
+import { NoVehicleScreen } from "@/components/ui/vehicles/NoVehicleScreen";
 import { VehicleTile } from "@/components/ui/vehicles/VehicleLogo";
 import { VehicleMultiSelect } from "@/components/ui/vehicles/VehicleMultiSelect";
 import { useCommand } from "@/hooks/useCommand";
@@ -28,7 +30,13 @@ export function ReminderFormScreen({
 }: StaticScreenProps<{ reminderId?: string; vehicleId?: string | null }>) {
   return (
     <QueryScreen kind="modal" title="" query={useReminderSnapshot(route.params.reminderId)}>
-      {(snapshot) => <ReminderForm {...snapshot} vehicleId={route.params.vehicleId} />}
+      {(snapshot) =>
+        snapshot.stored || snapshot.vehicles.some(({ isArchived }) => !isArchived) ? (
+          <ReminderForm {...snapshot} vehicleId={route.params.vehicleId} />
+        ) : (
+          <NoVehicleScreen kind="modal" title="" feature="reminders" />
+        )
+      }
     </QueryScreen>
   );
 }
@@ -67,6 +75,14 @@ function ReminderForm({
   const selectedVehicles = vehicles.filter(({ id }) => vehicleIds.includes(id));
   const count = Math.max(vehicleIds.length, 1);
 
+  function selectVehicles(selectedIds: string[]) {
+    // With several vehicles the odometer field is hidden, so an error in it could not be corrected.
+    updateValues({
+      vehicleIds: selectedIds,
+      ...(selectedIds.length > 1 && { lastOdometerKm: "" }),
+    });
+  }
+
   async function submitReminder(input: ReminderInput) {
     await (stored ? changeReminder(stored.id, input) : addReminders(input));
     await offerNotifications();
@@ -98,7 +114,7 @@ function ReminderForm({
         <VehicleMultiSelect
           vehicles={activeVehicles}
           value={vehicleIds}
-          onChange={(value) => updateValues({ vehicleIds: value })}
+          onChange={selectVehicles}
           error={formState.errors.vehicleIds?.message}
         />
       )}
@@ -152,6 +168,12 @@ function ReminderForm({
           value={lastDate}
           onChange={(value) => updateValues({ lastDate: value })}
         />
+        {lastDate !== null && (
+          <TextButton
+            label={translate("reminders.form.clearDate")}
+            onPress={() => updateValues({ lastDate: null })}
+          />
+        )}
       </Section>
     </FormScreen>
   );

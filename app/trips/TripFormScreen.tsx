@@ -14,6 +14,7 @@ import {
   Row,
 } from "@/components/ui/primitives";
 import { PurposeSelect } from "@/components/ui/trips/PurposeSelect";
+import { NoVehicleScreen } from "@/components/ui/vehicles/NoVehicleScreen";
 import { VehicleChip } from "@/components/ui/vehicles/VehicleSelect";
 import { useCommand } from "@/hooks/useCommand";
 import { useFormValues } from "@/hooks/useFormValues";
@@ -22,8 +23,6 @@ import { type TripFormSnapshot, useConsumptionRates, useTripFormSnapshot } from 
 import { estimateEditedTrip } from "@/lib/trips/estimate";
 import { createTripFormSchema, getTripFormValues } from "@/lib/trips/tripForm";
 
-import { NoVehicleScreen } from "./NoVehicleScreen";
-
 /** Edits or finishes the trip with `tripId`. Without it, adds a trip, for `vehicleId` if given. */
 export function TripFormScreen({
   route,
@@ -31,7 +30,11 @@ export function TripFormScreen({
   return (
     <QueryScreen kind="modal" title="" query={useTripFormSnapshot(route.params)}>
       {(snapshot) =>
-        snapshot ? <TripForm {...snapshot} /> : <NoVehicleScreen kind="modal" title="" />
+        snapshot ? (
+          <TripForm {...snapshot} />
+        ) : (
+          <NoVehicleScreen feature="trips" kind="modal" title="" />
+        )
       }
     </QueryScreen>
   );

@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
 import { QueryScreen } from "@/components/ui/primitives";
+import { NoVehicleScreen } from "@/components/ui/vehicles/NoVehicleScreen";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useOpenTrip } from "@/hooks/useOpenTrip";
 import { useTripDefaults } from "@/hooks/useTrips";
 import type { Destination } from "@/lib/trips/trip";
 
 import { LiveTrip } from "./LiveTrip";
-import { NoVehicleScreen } from "./NoVehicleScreen";
 import { TripSetup } from "./TripSetup";
 
 /** Preselections for a new trip. While a trip is open, the screen shows that trip instead. */
@@ -30,7 +30,7 @@ function NewTrip({ vehicleId, destination }: TripRecorderParams) {
         defaults ? (
           <TripSetup defaults={defaults} destination={destination} />
         ) : (
-          <NoVehicleScreen title={title} />
+          <NoVehicleScreen feature="trips" title={title} />
         )
       }
     </QueryScreen>

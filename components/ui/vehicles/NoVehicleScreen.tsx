@@ -4,8 +4,12 @@ import type { ComponentProps } from "react";
 import { Button, EmptyState, Screen, ScrollContent } from "@/components/ui/primitives";
 import { useLocalization } from "@/hooks/useLocalization";
 
+interface NoVehicleScreenProps extends Pick<ComponentProps<typeof Screen>, "title" | "kind"> {
+  feature: "trips" | "reminders";
+}
+
 /** Stands in for a screen that needs a vehicle while the garage has none in use. */
-export function NoVehicleScreen(props: Pick<ComponentProps<typeof Screen>, "title" | "kind">) {
+export function NoVehicleScreen({ feature, ...props }: NoVehicleScreenProps) {
   const navigation = useNavigation();
   const { translate } = useLocalization();
   return (
@@ -14,8 +18,8 @@ export function NoVehicleScreen(props: Pick<ComponentProps<typeof Screen>, "titl
         <EmptyState
           size="screen"
           icon="garage-variant"
-          title={translate("trips.noVehicle.title")}
-          message={translate("trips.noVehicle.message")}
+          title={translate(`${feature}.noVehicle.title`)}
+          message={translate(`${feature}.noVehicle.message`)}
         >
           <Button
             label={translate("vehicles.add")}
