@@ -132,7 +132,18 @@ export function useFuelForm({
     updateValues({ fieldSources: markEntered(fieldSources, scannedFields) });
   }
 
-  /** Switches the vehicle or fuel. A new entry takes that tank's suggestions. */
+  /** The choices that differ from the suggestions for the current tank. */
+  function getUserChoices(): Partial<FuelFormValues> {
+    const { isFull, paymentMethodId, stationName, stationId } = form.getValues();
+    const suggestion = getFuelSuggestion(database, vehicle, { fuelType });
+    return {
+      ...(isFull !== suggestion.isFull && { isFull }),
+      ...(paymentMethodId !== suggestion.paymentMethodId && { paymentMethodId }),
+      ...(stationName !== suggestion.stationName && { stationName, stationId }),
+    };
+  }
+
+  /** Switches the vehicle or fuel. A new entry takes that tank's suggestions where the user chose nothing. */
   function selectTank(nextVehicle: Vehicle, nextFuelType?: DispensedFuel) {
     const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, {
       fuelType: nextFuelType,
@@ -144,7 +155,7 @@ export function useFuelForm({
     setVehicle(nextVehicle);
     updateValues({
       vehicleId: nextVehicle.id,
-      ...(stored ? { fuelType: suggestion.fuelType } : suggestion),
+      ...(stored ? { fuelType: suggestion.fuelType } : { ...suggestion, ...getUserChoices() }),
       ...(isPriceSuggested && nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }

@@ -56,6 +56,7 @@ test("with location denied, the trip saves with a typed distance", async () => {
   context.location.state.permission = "denied";
   await openRecorder();
   await pressControl("Start without location");
+  context.clock.advanceTime(60_000);
   await pressControl("Stop and save");
   await fillFields({ Distance: "18,4" });
   await pressControl("Save trip");

@@ -6,7 +6,7 @@ import type { MapFocus } from "@/services/map";
 import { MARKER_HEIGHT } from "./MarkerView";
 
 /** Leaves room for the zoom buttons, and for a marker on the outermost focused point. */
-const FOCUS_MARGIN = { side: 80, top: MARKER_HEIGHT + 12, bottom: 32 };
+const FOCUS_MARGIN = { side: 96, top: MARKER_HEIGHT + 12, bottom: 44 };
 const MIN_FOCUS_LENGTH = 60;
 
 interface CameraOptions extends Size {

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ScrollViewProps, StyleSheet, useWindowDimensions } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { spacing } from "@/constants/theme";
 
@@ -9,6 +10,16 @@ import { useContentPadding } from "./Screen";
 
 // New rows arrive at the top, where the user expects to see them.
 const VISIBLE_POSITION = { disabled: true };
+
+/** The share of the window that stays visible between a focused search field and the keyboard. */
+const RESULTS_HEIGHT_RATIO = 0.3;
+
+function ListScrollView(props: ScrollViewProps) {
+  const { height } = useWindowDimensions();
+  return <KeyboardAwareScrollView {...props} bottomOffset={height * RESULTS_HEIGHT_RATIO} />;
+}
+
+const renderScrollView = (props: ScrollViewProps) => <ListScrollView {...props} />;
 
 export interface ListProps<Item> {
   items: readonly Item[];
@@ -50,6 +61,7 @@ export function List<Item>({
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={VISIBLE_POSITION}
+      renderScrollComponent={renderScrollView}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useContentPadding()}
