@@ -1,7 +1,10 @@
+import type { LocalDate } from "@/lib/dates/localDate";
+import type { AmountUnit } from "@/lib/units/units";
+import { findNewestReport, type PriceFilter } from "./priceReports";
 import { and, desc, eq, gt, type SQL, sql } from "drizzle-orm";
 
 import type { FuelSuggestion } from "@/lib/fuel/fuelForm";
-import { type DispensedFuel, getTank, listTanks } from "@/lib/fuel/fuelTypes";
+import { type DispensedFuel, getAmountUnit, getTank, listTanks } from "@/lib/fuel/fuelTypes";
 
 import type { Database } from "./database";
 import { type Chain, matchChain, NEWEST_FIRST } from "./fuelChain";
@@ -17,14 +20,22 @@ export interface StationChoice {
   stationId: string | null;
 }
 
+const MOST_RECENTLY_FILLED_FIRST = [
+  desc(sql`(select max(date) from ${fuelEntries} where vehicle_id = vehicles.id)`),
+  vehicles.createdAt,
+];
+
+export function listActiveVehiclesByUse(database: Database): Vehicle[] {
+  return database.select().from(vehicles).where(eq(vehicles.isArchived, false)).orderBy(...MOST_RECENTLY_FILLED_FIRST).all();
+}
+
 /** The active vehicle with the newest fill-up; without fill-ups, the first one added. */
 export function findLastUsedVehicleId(database: Database): string | null {
-  const lastFillUpDate = sql`(select max(date) from ${fuelEntries} where vehicle_id = vehicles.id)`;
   const vehicle = database
     .select({ id: vehicles.id })
     .from(vehicles)
     .where(eq(vehicles.isArchived, false))
-    .orderBy(desc(lastFillUpDate), vehicles.createdAt)
+    .orderBy(...MOST_RECENTLY_FILLED_FIRST)
     .limit(1)
     .get();
   return vehicle?.id ?? null;
@@ -50,16 +61,19 @@ export function findLastPaidUnitPrice(database: Database, chain: Chain): number 
   );
 }
 
-/** The price that any vehicle last paid for `fuelType` at the station named `stationName`. */
+/** The station's newest report in `amountUnit`, else the price last paid at a station of its name. */
 export function findStationUnitPrice(
   database: Database,
-  stationName: string,
-  fuelType: DispensedFuel,
+  { stationId, stationName }: StationChoice,
+  filter: PriceFilter,
+  amountUnit: AmountUnit,
 ): number | null {
+  const report = stationId === null ? undefined : findNewestReport(database, stationId, filter);
+  if (report) return report.amountUnit === amountUnit ? report.unitPrice : null;
   const entry = findNewestEntry(
     database,
     eq(fuelEntries.stationName, stationName),
-    eq(fuelEntries.fuelType, fuelType),
+    eq(fuelEntries.fuelType, filter.fuelType),
   );
   return entry?.unitPrice ?? null;
 }
@@ -68,6 +82,7 @@ export function findStationUnitPrice(
 export function getFuelSuggestion(
   database: Database,
   vehicle: Vehicle,
+  today: LocalDate,
   given: { fuelType?: DispensedFuel; station?: StationChoice } = {},
 ): FuelSuggestion {
   const last = findNewestEntry(
@@ -77,8 +92,9 @@ export function getFuelSuggestion(
   );
   const fuelType = given.fuelType ?? last?.fuelType ?? listTanks(vehicle)[0].defaultFuel;
   const { stationName = null, stationId = null } = given.station ?? last ?? {};
+  const amountUnit = getAmountUnit(fuelType, vehicle.cngUnit);
   const stationPrice =
-    stationName === null ? null : findStationUnitPrice(database, stationName, fuelType);
+    stationName === null ? null : findStationUnitPrice(database, { stationId, stationName }, { fuelType, today }, amountUnit);
   const paymentMethod = database
     .select({ id: paymentMethods.id })
     .from(paymentMethods)

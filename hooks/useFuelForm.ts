@@ -24,10 +24,11 @@ import { type DispensedFuel, findTank, getAmountUnit, listTanks } from "@/lib/fu
 import { useAppInstance } from "./useAppInstance";
 import { useSnapshotQuery } from "./useDatabaseQuery";
 import { useLocalization } from "./useLocalization";
+import { useToday } from "./useToday";
 
 /** An entry to edit, a draft to restore, or a new entry for a vehicle, optionally at a station. */
 export type FuelFormTarget =
-  { entryId: string } | { draft: FuelDraft } | { vehicleId: string; station?: StationChoice };
+  { entryId: string } | { draft: FuelDraft } | { vehicleId: string; station?: StationChoice; fuelType?: DispensedFuel };
 
 export interface FuelFormSnapshot {
   vehicle: Vehicle;
@@ -35,11 +36,14 @@ export interface FuelFormSnapshot {
   values: FuelFormValues;
   /** Unsaved changes to `values`, from a restored draft. */
   draftValues?: FuelFormValues;
+  /** The station for which the form was opened. */
+  station?: StationChoice;
 }
 
 export function useFuelFormSnapshot(formTarget: FuelFormTarget) {
   const { codecs } = useLocalization();
   const { clock } = useAppInstance().services;
+  const today = useToday();
 
   function readSnapshot(database: Database, target: FuelFormTarget): FuelFormSnapshot {
     if ("draft" in target) {
@@ -55,7 +59,7 @@ export function useFuelFormSnapshot(formTarget: FuelFormTarget) {
       return { vehicle, stored, values: getStoredFuelFormValues(codecs, amountUnit, stored) };
     }
     const vehicle = getVehicle(database, target.vehicleId);
-    const suggestion = getFuelSuggestion(database, vehicle, { station: target.station });
+    const suggestion = getFuelSuggestion(database, vehicle, today, target);
     const values = getNewFuelFormValues(
       codecs,
       getAmountUnit(suggestion.fuelType, vehicle.cngUnit),
@@ -65,7 +69,7 @@ export function useFuelFormSnapshot(formTarget: FuelFormTarget) {
         date: toLocalDateTime(clock.getNow()),
       },
     );
-    return { vehicle, stored: null, values };
+    return { vehicle, stored: null, values, station: target.station };
   }
 
   return useSnapshotQuery(["fuelFormSnapshot", formTarget], (database) =>
@@ -81,10 +85,14 @@ export function useFuelForm({
   stored,
   values,
   draftValues,
+  station: initialStation,
 }: FuelFormSnapshot) {
   const localization = useLocalization();
   const { database } = useAppInstance();
   const [vehicle, setVehicle] = useState(initialVehicle);
+  /** Unlike a suggested station, one that the user chose survives a change of vehicle or fuel. */
+  const [isStationChosen, setIsStationChosen] = useState(initialStation !== undefined);
+  const today = useToday();
 
   const form = useForm<FuelFormValues, unknown, FuelEntryInput>({
     defaultValues: values,
@@ -145,8 +153,10 @@ export function useFuelForm({
 
   /** Switches the vehicle or fuel. A new entry takes that tank's suggestions where the user chose nothing. */
   function selectTank(nextVehicle: Vehicle, nextFuelType?: DispensedFuel) {
-    const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, {
+    const { stationName, stationId } = form.getValues();
+    const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, today, {
       fuelType: nextFuelType,
+      station: isStationChosen && stationName !== null ? { stationName, stationId } : undefined,
     });
     const nextCalculator = createCostCalculator(
       localization,
@@ -161,7 +171,8 @@ export function useFuelForm({
   }
 
   function selectStation(station: StationChoice | null) {
-    const unitPrice = station && findStationUnitPrice(database, station.stationName, fuelType);
+    const unitPrice = station && findStationUnitPrice(database, station, { fuelType, today }, tank.amountUnit);
+    setIsStationChosen(true);
     updateValues({
       stationName: station?.stationName ?? null,
       stationId: station?.stationId ?? null,

@@ -1,3 +1,6 @@
+import { StationSuggestion } from "@/components/ui/stations/StationSuggestion";
+import { useToday } from "@/hooks/useToday";
+import { getDatePart } from "@/lib/dates/localDate";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -6,14 +9,13 @@ import { useRecentStations } from "@/hooks/useFuelEntries";
 import type { FuelFormState } from "@/hooks/useFuelForm";
 import { useLocalization } from "@/hooks/useLocalization";
 
-/** Picks a recent station or takes a new name. */
-export function StationField({
-  state: { form, vehicle, tank, selectStation },
-}: {
-  state: FuelFormState;
-}) {
+/** Picks a recent or nearby station, or takes a new name. */
+export function StationField({ state }: { state: FuelFormState }) {
+  const { form, vehicle, tank, selectStation } = state;
   const { translate } = useLocalization();
-  const stationName = useWatch({ control: form.control, name: "stationName" });
+  const [stationName, date] = useWatch({ control: form.control, name: ["stationName", "date"] });
+  // The current position says nothing about a fill-up of another day.
+  const isDatedToday = getDatePart(date) === useToday();
   const { data: stations = [] } = useRecentStations({ vehicleId: vehicle.id, tank: tank.tank });
   const [isOpen, setIsOpen] = useState(false);
   const label = translate("fuel.form.station");
@@ -31,6 +33,7 @@ export function StationField({
         subtitle={label}
         onPress={() => setIsOpen(true)}
       />
+      {isDatedToday && <StationSuggestion state={state} />}
       {isOpen && (
         <OptionSheet<string | null>
           label={label}
