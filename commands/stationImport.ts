@@ -32,7 +32,9 @@ export async function importStations(
   control: TaskControl,
 ): Promise<StationImportResult> {
   if (file.sizeBytes > MAX_FILE_MEGABYTES * 1_000_000) {
-    throw new UserFacingError(translate("csvImport.errors.tooLarge", { limit: MAX_FILE_MEGABYTES }));
+    throw new UserFacingError(
+      translate("csvImport.errors.tooLarge", { limit: MAX_FILE_MEGABYTES }),
+    );
   }
   const { stations, warning } = readStationFile(await fileStore.readBytes(file.uri), translate);
   const reportProgress = trackProgress(stations.length, control);

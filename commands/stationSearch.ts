@@ -7,7 +7,12 @@ import type { Coordinates } from "@/lib/geo/coordinates";
 import { createListings, type StationListing } from "@/lib/stations/listings";
 import { mergeStations } from "@/lib/stations/mergeStations";
 import type { RegionalPrice } from "@/lib/stations/prices";
-import { filterStationsWithin, mayFillTank, maySellFuel, type NearbyStation } from "@/lib/stations/station";
+import {
+  filterStationsWithin,
+  mayFillTank,
+  maySellFuel,
+  type NearbyStation,
+} from "@/lib/stations/station";
 import type { Services } from "@/services/services";
 
 import { loadStationCache, saveStationCache } from "./stationCache";
@@ -78,7 +83,9 @@ export async function findStartCircle(
   fuelType: DispensedFuel,
 ): Promise<Circle | null> {
   const origin =
-    position ?? (await loadStationCache(context))?.center ?? findLastStoredStation(context.database);
+    position ??
+    (await loadStationCache(context))?.center ??
+    findLastStoredStation(context.database);
   if (!origin) return null;
   const center = { latitude: origin.latitude, longitude: origin.longitude };
   for (const radiusM of START_RADII_M) {

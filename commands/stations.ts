@@ -21,7 +21,11 @@ export function saveStation(
   const id = input.id ?? generateId();
   runTransaction(database, () => {
     upsertRow(database, stations, { ...input, id, origin: "added" });
-    database.update(fuelEntries).set({ stationName: input.name }).where(eq(fuelEntries.stationId, id)).run();
+    database
+      .update(fuelEntries)
+      .set({ stationName: input.name })
+      .where(eq(fuelEntries.stationId, id))
+      .run();
   });
   return id;
 }
@@ -41,7 +45,11 @@ export async function saveStationHere(
 /** Deletes a station and its reports. Its fill-ups keep its name. */
 export function deleteStation({ database }: CommandContext, id: string): void {
   runTransaction(database, () => {
-    database.update(fuelEntries).set({ stationId: null }).where(eq(fuelEntries.stationId, id)).run();
+    database
+      .update(fuelEntries)
+      .set({ stationId: null })
+      .where(eq(fuelEntries.stationId, id))
+      .run();
     database.delete(stations).where(eq(stations.id, id)).run();
   });
 }
@@ -61,7 +69,10 @@ export function reportPrice(
   const reportedAt = toLocalDateTime(clock.getNow());
   runTransaction(database, () => {
     retainStation(context, station);
-    database.insert(priceReports).values({ ...price, id: generateId(), stationId: station.id, reportedAt }).run();
+    database
+      .insert(priceReports)
+      .values({ ...price, id: generateId(), stationId: station.id, reportedAt })
+      .run();
   });
 }
 

@@ -1,13 +1,13 @@
-import type { LocalDate } from "@/lib/dates/localDate";
-import type { AmountUnit } from "@/lib/units/units";
-import { findNewestReport, type PriceFilter } from "./priceReports";
 import { and, desc, eq, gt, type SQL, sql } from "drizzle-orm";
 
+import type { LocalDate } from "@/lib/dates/localDate";
 import type { FuelSuggestion } from "@/lib/fuel/fuelForm";
 import { type DispensedFuel, getAmountUnit, getTank, listTanks } from "@/lib/fuel/fuelTypes";
+import type { AmountUnit } from "@/lib/units/units";
 
 import type { Database } from "./database";
 import { type Chain, matchChain, NEWEST_FIRST } from "./fuelChain";
+import { findNewestReport, type PriceFilter } from "./priceReports";
 import { fuelEntries, type FuelEntry, paymentMethods } from "./schema/fuel";
 import { type Vehicle, vehicles } from "./schema/vehicles";
 
@@ -26,7 +26,12 @@ const MOST_RECENTLY_FILLED_FIRST = [
 ];
 
 export function listActiveVehiclesByUse(database: Database): Vehicle[] {
-  return database.select().from(vehicles).where(eq(vehicles.isArchived, false)).orderBy(...MOST_RECENTLY_FILLED_FIRST).all();
+  return database
+    .select()
+    .from(vehicles)
+    .where(eq(vehicles.isArchived, false))
+    .orderBy(...MOST_RECENTLY_FILLED_FIRST)
+    .all();
 }
 
 /** The active vehicle with the newest fill-up; without fill-ups, the first one added. */
@@ -94,7 +99,9 @@ export function getFuelSuggestion(
   const { stationName = null, stationId = null } = given.station ?? last ?? {};
   const amountUnit = getAmountUnit(fuelType, vehicle.cngUnit);
   const stationPrice =
-    stationName === null ? null : findStationUnitPrice(database, { stationId, stationName }, { fuelType, today }, amountUnit);
+    stationName === null
+      ? null
+      : findStationUnitPrice(database, { stationId, stationName }, { fuelType, today }, amountUnit);
   const paymentMethod = database
     .select({ id: paymentMethods.id })
     .from(paymentMethods)

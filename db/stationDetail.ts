@@ -7,7 +7,12 @@ import type { Station } from "@/lib/stations/station";
 import type { CngUnit } from "@/lib/units/units";
 
 import { cacheQuery, type Database } from "./database";
-import { findNewestReport, findRegionalPrice, listFuelReports, type PriceFilter } from "./priceReports";
+import {
+  findNewestReport,
+  findRegionalPrice,
+  listFuelReports,
+  type PriceFilter,
+} from "./priceReports";
 import type { Page } from "./rows";
 import { fuelEntries } from "./schema/fuel";
 import { vehicles } from "./schema/vehicles";

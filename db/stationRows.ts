@@ -14,7 +14,14 @@ type StationRow = [string, string | null, number, number, string, string | null]
 
 /** A `select` that yields `stations` as rows of STATION_COLUMNS, from one bound parameter. */
 export function selectStationValues(stations: readonly Station[]): SQL {
-  const rows = stations.map(({ id, name, latitude, longitude, kinds, address }) => [id, name, latitude, longitude, kinds, address]);
+  const rows = stations.map(({ id, name, latitude, longitude, kinds, address }) => [
+    id,
+    name,
+    latitude,
+    longitude,
+    kinds,
+    address,
+  ]);
   return sql`
     select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
     from json_each(${JSON.stringify(rows)})

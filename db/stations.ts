@@ -26,11 +26,24 @@ export function findStationsWithHistory(database: Database, circle: Circle): Nea
 
 /** Null for a station of the bundled set. */
 export function findOwnStation(database: Database, id: string): Station | null {
-  return database.select().from(stations).where(and(eq(stations.id, id), IS_OWN)).get() ?? null;
+  return (
+    database
+      .select()
+      .from(stations)
+      .where(and(eq(stations.id, id), IS_OWN))
+      .get() ?? null
+  );
 }
 
 export function findLastStoredStation(database: Database): Station | null {
-  return database.select().from(stations).orderBy(sql`rowid desc`).limit(1).get() ?? null;
+  return (
+    database
+      .select()
+      .from(stations)
+      .orderBy(sql`rowid desc`)
+      .limit(1)
+      .get() ?? null
+  );
 }
 
 export function countUnusedImports(database: Database): number {

@@ -28,7 +28,9 @@ import { useToday } from "./useToday";
 
 /** An entry to edit, a draft to restore, or a new entry for a vehicle, optionally at a station. */
 export type FuelFormTarget =
-  { entryId: string } | { draft: FuelDraft } | { vehicleId: string; station?: StationChoice; fuelType?: DispensedFuel };
+  | { entryId: string }
+  | { draft: FuelDraft }
+  | { vehicleId: string; station?: StationChoice; fuelType?: DispensedFuel };
 
 export interface FuelFormSnapshot {
   vehicle: Vehicle;
@@ -171,7 +173,8 @@ export function useFuelForm({
   }
 
   function selectStation(station: StationChoice | null) {
-    const unitPrice = station && findStationUnitPrice(database, station, { fuelType, today }, tank.amountUnit);
+    const unitPrice =
+      station && findStationUnitPrice(database, station, { fuelType, today }, tank.amountUnit);
     setIsStationChosen(true);
     updateValues({
       stationName: station?.stationName ?? null,

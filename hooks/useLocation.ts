@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { requestLocationPermission } from "@/commands/tripTracking";
 import type { Coordinates } from "@/lib/geo/coordinates";
@@ -11,6 +11,7 @@ import { useLocalization } from "./useLocalization";
 import { useSettings } from "./useSettings";
 
 const POSITION_MAX_AGE_MS = 60_000;
+const CURRENT_POSITION_KEY = ["currentPosition"];
 
 /** `status` is undefined until it has been read. It is read again when the app returns to the foreground. */
 export function useLocationPermission() {
@@ -38,10 +39,16 @@ export function useCurrentPosition(): Coordinates | null {
   });
   const current = useQuery({
     ...options,
-    queryKey: ["currentPosition"],
+    queryKey: CURRENT_POSITION_KEY,
     queryFn: () => location.getCurrentPosition(),
   });
   return isGranted ? (current.data ?? lastKnown.data ?? null) : null;
+}
+
+/** Returns a function that makes `useCurrentPosition` take a new fix. */
+export function usePositionRefresh(): () => void {
+  const queryClient = useQueryClient();
+  return () => void queryClient.invalidateQueries({ queryKey: CURRENT_POSITION_KEY });
 }
 
 /** Returns a function that formats metres as a road sign would: 350 m, 1.2 km, 500 ft. */

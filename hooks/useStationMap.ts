@@ -5,7 +5,7 @@ import { getEnclosingBounds } from "@/lib/geo/bounds";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import type { MapFocus, VisibleArea } from "@/services/map";
 
-import { useCurrentPosition } from "./useLocation";
+import { useCurrentPosition, usePositionRefresh } from "./useLocation";
 import { useAreaResults, useStartCircle } from "./useStations";
 
 /** Stands in until the map has reported its visible area. */
@@ -15,6 +15,7 @@ const REQUESTED_SPAN_M = 2400;
 /** The camera of the Stations Map, and the results in its view. It moves to each new `requestedCenter`. */
 export function useStationMap(fuelType: DispensedFuel, requestedCenter: Coordinates | undefined) {
   const position = useCurrentPosition();
+  const refreshPosition = usePositionRefresh();
   const startQuery = useStartCircle(position, fuelType);
   const startCircle = startQuery.data ?? null;
   const [visibleArea, setVisibleArea] = useState<VisibleArea | null>(null);
@@ -46,7 +47,11 @@ export function useStationMap(fuelType: DispensedFuel, requestedCenter: Coordina
     query: startQuery.data === undefined ? { ...startQuery, data: undefined } : resultsQuery,
     setVisibleArea,
     // The system map reports every frame of a drag, so an unchanged focus must not render again.
- setFocus: (focus: MapFocus | null) => setOverride((previous) => (previous?.focus === focus ? previous : { focus })),
-    followPosition: () => setOverride(null),
+    setFocus: (focus: MapFocus | null) =>
+      setOverride((previous) => (previous?.focus === focus ? previous : { focus })),
+    followPosition() {
+      refreshPosition();
+      setOverride(null);
+    },
   };
 }

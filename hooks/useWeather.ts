@@ -20,7 +20,9 @@ export function useWeather() {
   const { location, weatherSource, logError } = services;
   const { lastWeather } = useSettings();
   const today = useToday();
-  const { data: position } = useDatabaseQuery(["weatherPosition"], () => location.getLastKnownPosition());
+  const { data: position } = useDatabaseQuery(["weatherPosition"], () =>
+    location.getLastKnownPosition(),
+  );
 
   async function refreshWeather(coordinates: Coordinates) {
     const weather = await weatherSource.getTodayWeather(coordinates, today);

@@ -9,7 +9,8 @@ import { readStationFile } from "@/lib/stations/file/readStationFile";
 import { createI18n } from "@/locales";
 import { openSqlJsConnection } from "@/test/fakes/sqlJsConnection";
 
-const USAGE = "Usage: npm run build:stations -- FILE [--attribution TEXT] [--output-directory PATH]";
+const USAGE =
+  "Usage: npm run build:stations -- FILE [--attribution TEXT] [--output-directory PATH]";
 const SET_NAME_PATTERN = /^stations_[0-9a-f]+\.db$/;
 
 /** Replaces the set in `outputDirectory`, and returns the path of the new one. */

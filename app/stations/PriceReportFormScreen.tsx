@@ -5,7 +5,14 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { reportPrice } from "@/commands/stations";
-import { ChipSelect, FormScreen, FormTextField, ListRow, QueryScreen, Section } from "@/components/ui/primitives";
+import {
+  ChipSelect,
+  FormScreen,
+  FormTextField,
+  ListRow,
+  QueryScreen,
+  Section,
+} from "@/components/ui/primitives";
 import { getFuelIcon } from "@/components/ui/stations/icons";
 import type { StationDetail } from "@/db/stationDetail";
 import { useCommand } from "@/hooks/useCommand";
@@ -37,7 +44,10 @@ interface PriceReportFormProps {
   initialFuel: DispensedFuel;
 }
 
-function PriceReportForm({ detail: { station, newestReports, cngUnit }, initialFuel }: PriceReportFormProps) {
+function PriceReportForm({
+  detail: { station, newestReports, cngUnit },
+  initialFuel,
+}: PriceReportFormProps) {
   const localization = useLocalization();
   const { translate, formatter, codecs } = localization;
   const today = useToday();
@@ -46,7 +56,9 @@ function PriceReportForm({ detail: { station, newestReports, cngUnit }, initialF
   const [fuelType, setFuelType] = useState(initialFuel);
   const amountUnit = getAmountUnit(fuelType, cngUnit);
   const formatPrice = (unitPrice: number) => formatter.formatUnitPrice(unitPrice, amountUnit);
-  const lastReport = newestReports.find((report) => report.fuelType === fuelType && report.amountUnit === amountUnit);
+  const lastReport = newestReports.find(
+    (report) => report.fuelType === fuelType && report.amountUnit === amountUnit,
+  );
 
   const schema = z.object({
     unitPrice: createFieldSchemas(translate).createRequiredNumber(
@@ -61,8 +73,13 @@ function PriceReportForm({ detail: { station, newestReports, cngUnit }, initialF
     if (!lastReport || !isUnusualPrice(unitPrice, lastReport.unitPrice)) return true;
     const price = formatPrice(unitPrice);
     return requestConfirmation({
-      title: translate("fuel.priceCheck.title", { price, unit: formatter.getAmountUnitLabel(amountUnit) }),
-      message: translate("stations.report.unusual", { lastPrice: formatPrice(lastReport.unitPrice) }),
+      title: translate("fuel.priceCheck.title", {
+        price,
+        unit: formatter.getAmountUnitLabel(amountUnit),
+      }),
+      message: translate("stations.report.unusual", {
+        lastPrice: formatPrice(lastReport.unitPrice),
+      }),
       confirmLabel: translate("fuel.priceCheck.keep", { price }),
       cancelLabel: translate("stations.report.correct"),
     });
@@ -82,11 +99,19 @@ function PriceReportForm({ detail: { station, newestReports, cngUnit }, initialF
       submitDetail={translate("stations.report.private")}
       onSubmit={submitReport}
     >
-      <ListRow icon={getFuelIcon(fuelType)} tone="brand" title={getStationName(translate, station)} subtitle={station.address ?? undefined} />
+      <ListRow
+        icon={getFuelIcon(fuelType)}
+        tone="brand"
+        title={getStationName(translate, station)}
+        subtitle={station.address ?? undefined}
+      />
       <Section title={translate("fuel.form.fuelType")}>
         <ChipSelect
           label={translate("fuel.form.fuelType")}
-          options={DISPENSED_FUELS.map((value) => ({ value, label: translate(`fuel.types.${value}`) }))}
+          options={DISPENSED_FUELS.map((value) => ({
+            value,
+            label: translate(`fuel.types.${value}`),
+          }))}
           value={fuelType}
           onChange={setFuelType}
         />
@@ -98,7 +123,13 @@ function PriceReportForm({ detail: { station, newestReports, cngUnit }, initialF
         name="unitPrice"
         label={translate("fuel.form.unitPrice")}
         unit={`${formatter.currencySymbol} ${formatPriceUnit(localization, amountUnit)}`}
-        hint={lastReport && joinDetails(translate("stations.report.last", { price: formatPrice(lastReport.unitPrice) }), formatReportAge(localization, lastReport, today))}
+        hint={
+          lastReport &&
+          joinDetails(
+            translate("stations.report.last", { price: formatPrice(lastReport.unitPrice) }),
+            formatReportAge(localization, lastReport, today),
+          )
+        }
       />
     </FormScreen>
   );

@@ -1,6 +1,15 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 
-import { Button, Icon, IconButton, ListRow, QueryScreen, Screen, ScreenFooter, Section } from "@/components/ui/primitives";
+import {
+  Button,
+  Icon,
+  IconButton,
+  ListRow,
+  QueryScreen,
+  Screen,
+  ScreenFooter,
+  Section,
+} from "@/components/ui/primitives";
 import { getFuelIcon } from "@/components/ui/stations/icons";
 import { StationActions } from "@/components/ui/stations/StationActions";
 import { StationHero } from "@/components/ui/stations/StationHero";
@@ -23,7 +32,10 @@ export function StationDetailScreen({ route }: StaticScreenProps<StationParams>)
   const { station, fuelType } = route.params;
   const { translate } = useLocalization();
   return (
-    <QueryScreen title={getStationName(translate, station)} query={useStationDetail(station, fuelType)}>
+    <QueryScreen
+      title={getStationName(translate, station)}
+      query={useStationDetail(station, fuelType)}
+    >
       {(detail) => <StationOverview detail={detail} fuelType={fuelType} />}
     </QueryScreen>
   );
@@ -51,7 +63,11 @@ function OtherFuels({ detail: { station, newestReports }, fuelType }: StationOve
           key={fuel}
           icon={getFuelIcon(fuel)}
           title={translate(`fuel.types.${fuel}`)}
-          subtitle={report ? formatReportTime(localization, report, today) : translate("stations.price.none")}
+          subtitle={
+            report
+              ? formatReportTime(localization, report, today)
+              : translate("stations.price.none")
+          }
           trailing={report && <PriceValue report={report} />}
           onPress={() => navigation.navigate("PriceReportForm", { station, fuelType: fuel })}
         />
@@ -71,7 +87,11 @@ function StationOverview({ detail, fuelType }: StationOverviewProps) {
       title={getStationName(translate, station)}
       actions={
         isOwn && (
-          <IconButton icon="pencil-outline" label={translate("stations.edit")} onPress={() => navigation.navigate("StationForm", { station })} />
+          <IconButton
+            icon="pencil-outline"
+            label={translate("stations.edit")}
+            onPress={() => navigation.navigate("StationForm", { station })}
+          />
         )
       }
     >

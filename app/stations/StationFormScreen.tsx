@@ -15,12 +15,18 @@ import type { Station } from "@/lib/stations/station";
 import { createStationFormSchema } from "@/lib/stations/stationForm";
 
 /** One of the user's own stations to edit, or the preselections for a new one. */
-type StationFormParams = { station: Station } | { position: Coordinates | null; fuelType: DispensedFuel };
+type StationFormParams =
+  { station: Station } | { position: Coordinates | null; fuelType: DispensedFuel };
 
 function getDefaultValues(params: StationFormParams) {
   if ("station" in params) {
     const { name, kinds, address } = params.station;
-    return { name: name ?? "", kinds, address: address ?? "", coordinates: formatCoordinates(params.station) };
+    return {
+      name: name ?? "",
+      kinds,
+      address: address ?? "",
+      coordinates: formatCoordinates(params.station),
+    };
   }
   const coordinates = params.position ? formatCoordinates(params.position) : "";
   return { name: "", kinds: [params.fuelType], address: "", coordinates };
@@ -60,7 +66,12 @@ export function StationFormScreen({ route: { params } }: StaticScreenProps<Stati
         }
       }
     >
-      <FormTextField control={control} name="name" label={translate("stations.form.name")} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate("stations.form.name")}
+        autoCapitalize="words"
+      />
       <Section title={translate("stations.form.fuels")}>
         <ChipRow>
           {DISPENSED_FUELS.map((fuel) => (
@@ -75,8 +86,17 @@ export function StationFormScreen({ route: { params } }: StaticScreenProps<Stati
           ))}
         </ChipRow>
       </Section>
-      <PositionField value={coordinates.field.value} error={coordinates.fieldState.error?.message} onChange={coordinates.field.onChange} />
-      <FormTextField control={control} name="address" label={translate("stations.form.address")} placeholder={translate("common.optional")} />
+      <PositionField
+        value={coordinates.field.value}
+        error={coordinates.fieldState.error?.message}
+        onChange={coordinates.field.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={translate("stations.form.address")}
+        placeholder={translate("common.optional")}
+      />
     </FormScreen>
   );
 }

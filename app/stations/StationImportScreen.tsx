@@ -1,9 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { importStations, removeImportedStations, type StationImportResult } from "@/commands/stationImport";
+import {
+  importStations,
+  removeImportedStations,
+  type StationImportResult,
+} from "@/commands/stationImport";
 import { TaskFooter } from "@/components/ui/backup/TaskFooter";
-import { Button, EmptyState, ListRow, Notice, Screen, ScrollContent, showSuccessToast, TextButton } from "@/components/ui/primitives";
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  Notice,
+  Screen,
+  ScrollContent,
+  showSuccessToast,
+  TextButton,
+} from "@/components/ui/primitives";
 import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useAppInstance";
 import { useCommand } from "@/hooks/useCommand";
@@ -35,7 +48,11 @@ function RemoveImportsButton({ onRemoved }: { onRemoved: () => void }) {
 
   return (
     count > 0 && (
-      <TextButton color="danger" label={translate("stations.import.remove", { count })} onPress={() => runAction(confirmRemoval)} />
+      <TextButton
+        color="danger"
+        label={translate("stations.import.remove", { count })}
+        onPress={() => runAction(confirmRemoval)}
+      />
     )
   );
 }
@@ -67,21 +84,46 @@ export function StationImportScreen() {
             title={translate("stations.import.added", { count: result.addedCount })}
             message={translate("stations.import.existing", { count: result.existingCount })}
           >
-            {result.warning !== null && <Notice tone="warning" icon="alert-outline" message={result.warning} />}
+            {result.warning !== null && (
+              <Notice tone="warning" icon="alert-outline" message={result.warning} />
+            )}
           </EmptyState>
         ) : (
-          <EmptyState icon="map-marker-multiple-outline" title={translate("stations.import.heading")} message={translate("stations.import.message")}>
-            <ListRow icon="table" title={translate("stations.import.csvTitle")} subtitle={translate("stations.import.csvText")} />
-            <ListRow icon="earth" title={translate("stations.import.geoJsonTitle")} subtitle={translate("stations.import.geoJsonText")} />
+          <EmptyState
+            icon="map-marker-multiple-outline"
+            title={translate("stations.import.heading")}
+            message={translate("stations.import.message")}
+          >
+            <ListRow
+              icon="table"
+              title={translate("stations.import.csvTitle")}
+              subtitle={translate("stations.import.csvText")}
+            />
+            <ListRow
+              icon="earth"
+              title={translate("stations.import.geoJsonTitle")}
+              subtitle={translate("stations.import.geoJsonText")}
+            />
           </EmptyState>
         )}
         <RemoveImportsButton onRemoved={() => setResult(null)} />
       </ScrollContent>
-      <TaskFooter task={task} progressLabel={translate("stations.import.running")} failureTitle={translate("stations.import.failed")}>
+      <TaskFooter
+        task={task}
+        progressLabel={translate("stations.import.running")}
+        failureTitle={translate("stations.import.failed")}
+      >
         {result ? (
-          <Button label={translate("stations.import.show")} onPress={() => showOnMap(result.firstPosition)} />
+          <Button
+            label={translate("stations.import.show")}
+            onPress={() => showOnMap(result.firstPosition)}
+          />
         ) : (
-          <Button icon="folder-open-outline" label={translate("stations.import.choose")} onPress={() => runAction(chooseFile)} />
+          <Button
+            icon="folder-open-outline"
+            label={translate("stations.import.choose")}
+            onPress={() => runAction(chooseFile)}
+          />
         )}
       </TaskFooter>
     </Screen>

@@ -9,6 +9,7 @@ import { StationResults } from "@/components/ui/stations/StationResults";
 import { StationSheet } from "@/components/ui/stations/StationSheet";
 import { useStationMarkers } from "@/components/ui/stations/useStationMarkers";
 import { spacing, touchTargets } from "@/constants/theme";
+import type { Vehicle } from "@/db/schema/vehicles";
 import { useAppInstance } from "@/hooks/useAppInstance";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useStationMap } from "@/hooks/useStationMap";
@@ -29,35 +30,40 @@ export function StationsScreen({ route }: StaticScreenProps<StationsParams>) {
   const { translate } = useLocalization();
   return (
     <QueryScreen kind="tab" title={translate("stations.title")} query={useVehiclesByUse()}>
-      {([vehicle]) => (
-        <StationsMap initialFuel={vehicle ? listTanks(vehicle)[0].defaultFuel : "petrol"} center={route.params?.center} />
-      )}
+      {(vehicles) => <StationsMap vehicles={vehicles} center={route.params?.center} />}
     </QueryScreen>
   );
 }
 
 interface StationsMapProps {
-  initialFuel: DispensedFuel;
+  /** Their fuels lead the filter, in this order. */
+  vehicles: Vehicle[];
   center: Coordinates | undefined;
 }
 
-function StationsMap({ initialFuel, center }: StationsMapProps) {
+function StationsMap({ vehicles, center }: StationsMapProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { MapView } = useAppInstance().nativeViews;
   const { translate } = useLocalization();
-  const [fuelType, setFuelType] = useState(initialFuel);
+  const [chosenFuel, setChosenFuel] = useState<DispensedFuel>();
+  const ownFuels = vehicles.flatMap(listTanks).map(({ defaultFuel }) => defaultFuel);
+  const fuelType = chosenFuel ?? ownFuels[0] ?? "petrol";
   const map = useStationMap(fuelType, center);
   const markers = useStationMarkers(map.query.data?.listings, map.zoom, fuelType);
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
   const topPadding = insets.top + FILTER_BAR_HEIGHT;
   const isAtPosition = map.isFollowing && map.position !== null;
 
-  const openStation = (station: Station) => navigation.navigate("StationDetail", { station, fuelType });
+  const openStation = (station: Station) =>
+    navigation.navigate("StationDetail", { station, fuelType });
 
   function openStationForm() {
     const mapCenter = map.bounds && getEnclosingCircle(map.bounds).center;
-    navigation.navigate("StationForm", { position: isAtPosition ? map.position : mapCenter, fuelType });
+    navigation.navigate("StationForm", {
+      position: isAtPosition ? map.position : mapCenter,
+      fuelType,
+    });
   }
 
   function openMarker(markerId: string) {
@@ -83,23 +89,38 @@ function StationsMap({ initialFuel, center }: StationsMapProps) {
         <ChipSelect
           kind="filter"
           label={translate("fuel.form.fuelType")}
-          options={DISPENSED_FUELS.map((value) => ({ value, label: translate(`fuel.types.${value}`) }))}
+          options={[...new Set([...ownFuels, ...DISPENSED_FUELS])].map((value) => ({
+            value,
+            label: translate(`fuel.types.${value}`),
+          }))}
           value={fuelType}
-          onChange={setFuelType}
+          onChange={setChosenFuel}
         />
       </View>
-      {!map.isFollowing && map.position && (
+      {map.position && (
         <View style={[styles.recenter, { bottom: sheetHeight + spacing.md }]}>
-          <MapButton icon="crosshairs-gps" label={translate("map.recenter")} onPress={map.followPosition} />
+          <MapButton
+            icon="crosshairs-gps"
+            label={translate("map.recenter")}
+            onPress={map.followPosition}
+          />
         </View>
       )}
       <StationSheet
         title={translate(isAtPosition ? "stations.map.nearby" : "stations.title")}
-        action={<TextButton icon="plus" label={translate("stations.add")} onPress={openStationForm} />}
+        action={
+          <TextButton icon="plus" label={translate("stations.add")} onPress={openStationForm} />
+        }
         collapsedHeight={sheetHeight}
         topInset={topPadding}
       >
-        <StationResults query={map.query} fuelType={fuelType} hasPosition={map.position !== null} onOpen={openStation} onAdd={openStationForm} />
+        <StationResults
+          query={map.query}
+          fuelType={fuelType}
+          hasPosition={map.position !== null}
+          onOpen={openStation}
+          onAdd={openStationForm}
+        />
       </StationSheet>
     </Column>
   );

@@ -1,5 +1,3 @@
-import { eq } from "drizzle-orm";
-
 import type { CommandContext } from "@/commands/context";
 import { saveSettings } from "@/commands/settings";
 import { saveStationCache } from "@/commands/stationCache";
@@ -9,6 +7,7 @@ import { addDays, toLocalDate } from "@/lib/dates/localDate";
 import { type DispensedFuel, getAmountUnit } from "@/lib/fuel/fuelTypes";
 import { filterStationsWithin, type Station } from "@/lib/stations/station";
 import { findSeasonalWeather } from "@/lib/weather/seasonalWeather";
+import { eq } from "drizzle-orm";
 
 import { type Junction, locateGridPoint } from "./town";
 
@@ -16,8 +15,19 @@ const MS_PER_HOUR = 3_600_000;
 const HOME = locateGridPoint(0, 0);
 const PUMP_FUELS: DispensedFuel[] = ["petrol", "octane", "diesel"];
 
-function defineStation(name: string | null, junction: Junction, kinds: DispensedFuel[], address: string | null = null): Station {
-  return { id: `town-${junction.join(":")}`, name, ...locateGridPoint(...junction), kinds, address };
+function defineStation(
+  name: string | null,
+  junction: Junction,
+  kinds: DispensedFuel[],
+  address: string | null = null,
+): Station {
+  return {
+    id: `town-${junction.join(":")}`,
+    name,
+    ...locateGridPoint(...junction),
+    kinds,
+    address,
+  };
 }
 
 const CITY_FUEL = defineStation("City Fuel", [2, 1.6], PUMP_FUELS, "14 Mill Road");
@@ -26,9 +36,16 @@ const HARBOUR_ROAD = defineStation("Harbour Road", [2.8, -2], PUMP_FUELS, "88 Ha
 const FAST_CHARGE = defineStation("Ring Road Fast Charge", [-2.2, -1], ["electric"], "Ring Road");
 const CANAL_SERVICES = defineStation("Canal Services", [-3, -1.8], PUMP_FUELS, "Canal Bank");
 
-/** The development entries' station set: the generated town, and one station in Bengaluru. */
+/** The development station set: the generated town, and one station in Bengaluru. */
 export const SAMPLE_STATIONS: Station[] = [
-  { id: "s1", name: "City Fuel", latitude: 12.97, longitude: 77.59, kinds: ["petrol", "diesel"], address: null },
+  {
+    id: "s1",
+    name: "City Fuel",
+    latitude: 12.97,
+    longitude: 77.59,
+    kinds: ["petrol", "diesel"],
+    address: null,
+  },
   CITY_FUEL,
   NORTHGATE,
   HARBOUR_ROAD,
@@ -62,7 +79,11 @@ export function insertSampleStations(context: CommandContext): void {
   saveStation(context, homeCharger);
   for (const station of [CITY_FUEL, NORTHGATE, HARBOUR_ROAD, FAST_CHARGE, homeCharger]) {
     retainStation(context, station);
-    context.database.update(fuelEntries).set({ stationId: station.id }).where(eq(fuelEntries.stationName, station.name ?? "")).run();
+    context.database
+      .update(fuelEntries)
+      .set({ stationId: station.id })
+      .where(eq(fuelEntries.stationName, station.name ?? ""))
+      .run();
   }
   for (const [station, fuelType, unitPrice, ageHours] of SAMPLE_REPORTS) {
     const time = new Date(context.clock.getNow().getTime() - ageHours * MS_PER_HOUR);

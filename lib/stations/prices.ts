@@ -38,7 +38,10 @@ export function isUnusualPrice(unitPrice: number, lastUnitPrice: number): boolea
  * The `reports` of one fuel that are not old, cheapest first. CNG prices per kg and per m³
  * cannot be compared, so only those in the unit of the newest report are kept.
  */
-export function rankCurrentPrices(reports: readonly PriceReport[], today: LocalDate): PriceReport[] {
+export function rankCurrentPrices(
+  reports: readonly PriceReport[],
+  today: LocalDate,
+): PriceReport[] {
   const current = reports.filter((report) => !isOldPrice(report, today)).sort(compareNewestFirst);
   return current
     .filter(({ amountUnit }) => amountUnit === current[0]?.amountUnit)

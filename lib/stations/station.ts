@@ -41,7 +41,10 @@ export function getStationName(translate: Translate, station: Station): string {
   );
 }
 
-export function filterStationsWithin(stations: readonly Station[], { center, radiusM }: Circle): NearbyStation[] {
+export function filterStationsWithin(
+  stations: readonly Station[],
+  { center, radiusM }: Circle,
+): NearbyStation[] {
   return stations
     .map((station) => ({ ...station, distanceM: getDistanceM(center, station) }))
     .filter(({ distanceM }) => distanceM <= radiusM);

@@ -8,13 +8,12 @@ import { connectStationSet, getSetAttribution } from "@/db/stationSet";
 import type { StationSource } from "../stationSource";
 import { deviceDatabaseFiles } from "./databaseFiles";
 
-// The set is optional and its name has a content hash, so a static import cannot name it.
-const setAssets = require.context("../../assets/stations", false, /\.db$/);
-
 let setPromise: Promise<Database | null> | null = null;
 
 /** iOS reads the file inside the app bundle. Android unpacks it to the cache, under its hash. */
 async function connectBundledSet(): Promise<Database | null> {
+  // The set is optional and its name has a content hash, so a static import cannot name it.
+  const setAssets = require.context("../../assets/stations", false, /\.db$/);
   const [fileName] = setAssets.keys();
   if (fileName === undefined) return null;
   const { localUri } = await Asset.fromModule(setAssets<number>(fileName)).downloadAsync();

@@ -33,7 +33,14 @@ async function drivePath(path) {
   await flushUpdates();
 }
 
-test("acceptance check 7: offline, a trip started and stopped while moving saves its distance", async () => {
+test("acceptance check 7: offline, a trip saves its distance and the weather card shows cached data", async () => {
+  context.location.state.permission = "granted";
+  context.location.state.position = THREE_KM[0];
+  const onlineApp = await renderApp(context);
+  await screen.findByText(/typical for January/);
+  onlineApp.unmount();
+  context.weatherSource.state.behavior = "failing";
+
   await openRecorder();
   await pressControl("Start recording");
   await drivePath(THREE_KM);
@@ -41,6 +48,11 @@ test("acceptance check 7: offline, a trip started and stopped while moving saves
   await pressControl("Back");
 
   expect(screen.getByRole("button", { name: /Business trip/ })).toHaveTextContent(/3\.0km/);
+
+  await pressControl("Garage");
+
+  expect(screen.getByText("Frost · 2°C typical for January")).toBeOnTheScreen();
+  expect(screen.getByText("Last updated 8 Jan")).toBeOnTheScreen();
 });
 
 test("the live panel estimates the cost", async () => {

@@ -1,13 +1,13 @@
-import { StationSuggestion } from "@/components/ui/stations/StationSuggestion";
-import { useToday } from "@/hooks/useToday";
-import { getDatePart } from "@/lib/dates/localDate";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { ListRow, OptionSheet } from "@/components/ui/primitives";
+import { StationSuggestion } from "@/components/ui/stations/StationSuggestion";
 import { useRecentStations } from "@/hooks/useFuelEntries";
 import type { FuelFormState } from "@/hooks/useFuelForm";
 import { useLocalization } from "@/hooks/useLocalization";
+import { useToday } from "@/hooks/useToday";
+import { getDatePart } from "@/lib/dates/localDate";
 
 /** Picks a recent or nearby station, or takes a new name. */
 export function StationField({ state }: { state: FuelFormState }) {

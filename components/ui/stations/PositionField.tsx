@@ -38,7 +38,15 @@ export function PositionField({ value, error, onChange }: PositionFieldProps) {
   const title = translate("stations.form.position");
   const coordinates = parseCoordinatePair(value);
   const markers: MapMarker[] = coordinates
-    ? [{ id: "pin", coordinates, icon: "gas-station", isHighlighted: true, accessibilityLabel: title }]
+    ? [
+        {
+          id: "pin",
+          coordinates,
+          icon: "gas-station",
+          isHighlighted: true,
+          accessibilityLabel: title,
+        },
+      ]
     : [];
 
   function changeAndFocus(text: string) {
@@ -69,12 +77,20 @@ export function PositionField({ value, error, onChange }: PositionFieldProps) {
         icon="crosshairs-gps"
         label={translate("stations.form.usePosition")}
         isBusy={isRunning}
-        onPress={() => runAction(async () => changeAndFocus(formatCoordinates(await requestPosition())))}
+        onPress={() =>
+          runAction(async () => changeAndFocus(formatCoordinates(await requestPosition())))
+        }
       />
     </Section>
   );
 }
 
 const useStyles = defineStyles(({ colors }) => ({
-  map: { height: 230, borderWidth: 1, borderColor: colors.outline, borderRadius: radii.card, overflow: "hidden" },
+  map: {
+    height: 230,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.card,
+    overflow: "hidden",
+  },
 }));

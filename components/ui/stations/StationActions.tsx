@@ -18,7 +18,10 @@ interface StationActionsProps {
 }
 
 /** The first of `vehicles` that takes `fuelType`, else the first that takes another fuel of `station`. */
-function findFillUpTarget(vehicles: readonly Vehicle[], { station, fuelType }: StationActionsProps) {
+function findFillUpTarget(
+  vehicles: readonly Vehicle[],
+  { station, fuelType }: StationActionsProps,
+) {
   const vehicle = vehicles.find((candidate) => findTank(candidate, fuelType));
   if (vehicle) return { vehicleId: vehicle.id, fuelType };
   return vehicles.flatMap((candidate) =>
@@ -48,7 +51,10 @@ export function StationActions({ station, fuelType }: StationActionsProps) {
           onPress={() =>
             runAction(async () => {
               await storeStation(station);
-              navigation.navigate("FuelForm", { ...target, station: { stationId: station.id, stationName: name } });
+              navigation.navigate("FuelForm", {
+                ...target,
+                station: { stationId: station.id, stationName: name },
+              });
             })
           }
         />
@@ -56,7 +62,9 @@ export function StationActions({ station, fuelType }: StationActionsProps) {
       <IconCard
         icon="navigation-variant-outline"
         label={translate("stations.detail.startTrip")}
-        onPress={() => navigation.navigate("TripRecorder", { destination: { name, latitude, longitude } })}
+        onPress={() =>
+          navigation.navigate("TripRecorder", { destination: { name, latitude, longitude } })
+        }
       />
     </Row>
   );

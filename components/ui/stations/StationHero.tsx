@@ -16,7 +16,10 @@ interface StationHeroProps {
 }
 
 /** The newest price of `fuelType`, over the distance and the regional price. */
-export function StationHero({ detail: { station, newestReports, regionalPrice }, fuelType }: StationHeroProps) {
+export function StationHero({
+  detail: { station, newestReports, regionalPrice },
+  fuelType,
+}: StationHeroProps) {
   const localization = useLocalization();
   const { translate, formatter } = localization;
   const today = useToday();
@@ -33,11 +36,16 @@ export function StationHero({ detail: { station, newestReports, regionalPrice },
           )}
         </Text>
         <Text variant={report ? "display" : "title"} color="onHero">
-          {report ? formatter.formatUnitPrice(report.unitPrice, report.amountUnit) : translate("stations.price.none")}
+          {report
+            ? formatter.formatUnitPrice(report.unitPrice, report.amountUnit)
+            : translate("stations.price.none")}
         </Text>
         {report && (
           <Text variant="caption" color="onHeroVariant">
-            {joinDetails(formatPriceUnit(localization, report.amountUnit), formatReportTime(localization, report, today))}
+            {joinDetails(
+              formatPriceUnit(localization, report.amountUnit),
+              formatReportTime(localization, report, today),
+            )}
           </Text>
         )}
       </Column>
@@ -50,8 +58,12 @@ export function StationHero({ detail: { station, newestReports, regionalPrice },
             value: position ? formatDistance(getDistanceM(position, station)) : NO_VALUE,
           },
           {
-            label: translate("stations.regional.median", { count: regionalPrice?.reportCount ?? 0 }),
-            value: regionalPrice ? formatter.formatUnitPrice(regionalPrice.unitPrice, regionalPrice.amountUnit) : NO_VALUE,
+            label: translate("stations.regional.median", {
+              count: regionalPrice?.reportCount ?? 0,
+            }),
+            value: regionalPrice
+              ? formatter.formatUnitPrice(regionalPrice.unitPrice, regionalPrice.amountUnit)
+              : NO_VALUE,
           },
         ]}
       />

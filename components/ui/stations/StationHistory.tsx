@@ -2,7 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { deletePriceReport } from "@/commands/stations";
-import { IconButton, List, ListRow, Notice, QueryView, SectionHeader, SegmentedControl, showSuccessToast } from "@/components/ui/primitives";
+import {
+  IconButton,
+  List,
+  ListRow,
+  Notice,
+  QueryView,
+  SectionHeader,
+  SegmentedControl,
+  showSuccessToast,
+} from "@/components/ui/primitives";
 import type { StationFillUp } from "@/db/stationDetail";
 import { useAction } from "@/hooks/useAction";
 import { useCommand } from "@/hooks/useCommand";
@@ -30,7 +39,10 @@ function ReportRow({ report }: { report: PriceReport }) {
   const deleteReport = useCommand(deletePriceReport);
   const price = formatter.formatUnitPrice(report.unitPrice, report.amountUnit);
   const title = joinDetails(price, translate(`fuel.types.${report.fuelType}`));
-  const subtitle = joinDetails(translate(`stations.price.${report.source}`), formatReportTime(localization, report, today));
+  const subtitle = joinDetails(
+    translate(`stations.price.${report.source}`),
+    formatReportTime(localization, report, today),
+  );
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -45,14 +57,23 @@ function ReportRow({ report }: { report: PriceReport }) {
   }
 
   return report.source === "fillUp" ? (
-    <ListRow icon={getFuelIcon(report.fuelType)} title={title} subtitle={subtitle} onPress={() => navigation.navigate("FuelForm", { entryId: report.id })} />
+    <ListRow
+      icon={getFuelIcon(report.fuelType)}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate("FuelForm", { entryId: report.id })}
+    />
   ) : (
     <ListRow
       icon="tag-outline"
       title={title}
       subtitle={subtitle}
       trailing={
-        <IconButton icon="trash-can-outline" label={translate("stations.report.deleteLabel", { price })} onPress={() => runAction(confirmDeletion)} />
+        <IconButton
+          icon="trash-can-outline"
+          label={translate("stations.report.deleteLabel", { price })}
+          onPress={() => runAction(confirmDeletion)}
+        />
       }
     />
   );
@@ -83,12 +104,16 @@ export function StationHistory({ stationId, header }: { stationId: string; heade
   const fillUpsQuery = useStationFillUps(stationId);
   const query = showsFillUps ? fillUpsQuery : reportsQuery;
   const title = translate("stations.detail.history");
-  const emptyMessage = translate(showsFillUps ? "stations.detail.noFillUps" : "stations.detail.noReports");
+  const emptyMessage = translate(
+    showsFillUps ? "stations.detail.noFillUps" : "stations.detail.noReports",
+  );
   return (
     <List<HistoryItem>
       items={query.data ?? []}
       getKey={({ id }) => id}
-      renderItem={(item) => ("source" in item ? <ReportRow report={item} /> : <FillUpRow fillUp={item} />)}
+      renderItem={(item) =>
+        "source" in item ? <ReportRow report={item} /> : <FillUpRow fillUp={item} />
+      }
       header={
         <>
           {header}
@@ -104,7 +129,11 @@ export function StationHistory({ stationId, header }: { stationId: string; heade
           />
         </>
       }
-      empty={<QueryView<HistoryItem[]> query={query}>{() => <Notice icon="history" message={emptyMessage} />}</QueryView>}
+      empty={
+        <QueryView<HistoryItem[]> query={query}>
+          {() => <Notice icon="history" message={emptyMessage} />}
+        </QueryView>
+      }
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
     />
   );

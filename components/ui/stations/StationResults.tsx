@@ -3,12 +3,26 @@ import { useNavigation } from "@react-navigation/native";
 import { type ComponentProps, useMemo, useState } from "react";
 
 import type { AreaResults } from "@/commands/stationSearch";
-import { Button, ChipSelect, Column, Notice, QueryView, Row, Text, TextButton } from "@/components/ui/primitives";
+import {
+  Button,
+  ChipSelect,
+  Column,
+  Notice,
+  QueryView,
+  Row,
+  Text,
+  TextButton,
+} from "@/components/ui/primitives";
 import { useContentPadding } from "@/components/ui/primitives/Screen";
 import { spacing } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
 import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
-import { sortByPrice, STATION_ORDERS, type StationListing, type StationOrder } from "@/lib/stations/listings";
+import {
+  sortByPrice,
+  STATION_ORDERS,
+  type StationListing,
+  type StationOrder,
+} from "@/lib/stations/listings";
 import type { Station } from "@/lib/stations/station";
 
 import { LocationNotice } from "./LocationNotice";
@@ -25,7 +39,13 @@ interface StationResultsProps {
 }
 
 /** The list inside StationSheet, with its notices and empty states. */
-export function StationResults({ query, fuelType, hasPosition, onOpen, onAdd }: StationResultsProps) {
+export function StationResults({
+  query,
+  fuelType,
+  hasPosition,
+  onOpen,
+  onAdd,
+}: StationResultsProps) {
   const navigation = useNavigation();
   const { translate } = useLocalization();
   const [order, setOrder] = useState<StationOrder>("nearest");
@@ -48,7 +68,10 @@ export function StationResults({ query, fuelType, hasPosition, onOpen, onAdd }: 
           <Row wraps justify="space-between">
             <ChipSelect
               label={translate("stations.map.order")}
-              options={STATION_ORDERS.map((value) => ({ value, label: translate(`stations.map.${value}`) }))}
+              options={STATION_ORDERS.map((value) => ({
+                value,
+                label: translate(`stations.map.${value}`),
+              }))}
               value={order}
               onChange={setOrder}
             />
@@ -88,7 +111,12 @@ export function StationResults({ query, fuelType, hasPosition, onOpen, onAdd }: 
         </Column>
         <Row wraps gap="sm">
           <Button label={translate("stations.add")} onPress={onAdd} style={{ flexGrow: 1 }} />
-          <Button variant="secondary" label={translate("stations.import.title")} onPress={openImport} style={{ flexGrow: 1 }} />
+          <Button
+            variant="secondary"
+            label={translate("stations.import.title")}
+            onPress={openImport}
+            style={{ flexGrow: 1 }}
+          />
         </Row>
       </Column>
     );
@@ -99,7 +127,12 @@ export function StationResults({ query, fuelType, hasPosition, onOpen, onAdd }: 
       data={listings}
       keyExtractor={({ station }) => station.id}
       renderItem={({ item }) => (
-        <StationRow listing={item} fuelType={fuelType} showsDistance={hasPosition} onPress={() => onOpen(item.station)} />
+        <StationRow
+          listing={item}
+          fuelType={fuelType}
+          showsDistance={hasPosition}
+          onPress={() => onOpen(item.station)}
+        />
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{renderEmptyState}</QueryView>}

@@ -19,7 +19,9 @@ export function PriceValue({ report }: { report: PriceReport }) {
   return (
     <RowValue
       value={formatter.formatUnitPrice(report.unitPrice, report.amountUnit)}
-      unit={isOld ? translate("stations.price.old") : formatPriceUnit(localization, report.amountUnit)}
+      unit={
+        isOld ? translate("stations.price.old") : formatPriceUnit(localization, report.amountUnit)
+      }
       color={isOld ? "onSurfaceVariant" : "onSurface"}
     />
   );
@@ -38,7 +40,8 @@ export function StationRow({ listing, fuelType, showsDistance, onPress }: Statio
   const { translate } = localization;
   const formatDistance = useShortDistanceFormat();
   const today = useToday();
-  const description = station.kinds.length === 0 ? translate("stations.unknownFuels") : station.address;
+  const description =
+    station.kinds.length === 0 ? translate("stations.unknownFuels") : station.address;
   const subtitle = joinDetails(
     showsDistance && formatDistance(distanceM),
     report ? formatReportAge(localization, report, today) : description,

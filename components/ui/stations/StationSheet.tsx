@@ -17,7 +17,13 @@ interface StationSheetProps {
 }
 
 /** A sheet over the map that never closes. Dragging it or pressing its title expands it. */
-export function StationSheet({ title, action, collapsedHeight, topInset, children }: StationSheetProps) {
+export function StationSheet({
+  title,
+  action,
+  collapsedHeight,
+  topInset,
+  children,
+}: StationSheetProps) {
   const styles = useStyles();
   const { translate } = useLocalization();
   const sheetRef = useRef<BottomSheet>(null);

@@ -11,7 +11,11 @@ import { useStationHere } from "@/hooks/useStations";
 import { getStationName, type Station } from "@/lib/stations/station";
 
 /** Offers the station at the user's position or, when there is none, to save the typed one there. */
-export function StationSuggestion({ state: { form, tank, selectStation, updateValues } }: { state: FuelFormState }) {
+export function StationSuggestion({
+  state: { form, tank, selectStation, updateValues },
+}: {
+  state: FuelFormState;
+}) {
   const { translate } = useLocalization();
   const formatDistance = useShortDistanceFormat();
   const { runAction, isRunning } = useAction();
@@ -46,7 +50,10 @@ export function StationSuggestion({ state: { form, tank, selectStation, updateVa
             name: getStationName(translate, nearby),
             distance: formatDistance(nearby.distanceM),
           })}
-          action={{ label: translate("stations.suggestion.use"), onPress: () => runAction(() => selectNearbyStation(nearby)) }}
+          action={{
+            label: translate("stations.suggestion.use"),
+            onPress: () => runAction(() => selectNearbyStation(nearby)),
+          }}
         />
       )
     );

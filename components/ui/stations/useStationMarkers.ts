@@ -28,7 +28,9 @@ function createMarker(
   }
   const { station, report, currentPrice, isCheapest } = listing;
   const label =
-    report && currentPrice !== null ? formatter.formatUnitPrice(currentPrice, report.amountUnit) : undefined;
+    report && currentPrice !== null
+      ? formatter.formatUnitPrice(currentPrice, report.amountUnit)
+      : undefined;
   return {
     id: station.id,
     coordinates: center,

@@ -44,7 +44,9 @@ function getTag(tags: Tags, ...keys: string[]): string {
 function getKinds(tags: Tags): DispensedFuel[] {
   if (tags.amenity === "charging_station") return ["electric"];
   if (tags.amenity !== "fuel") return parseKinds(JSON.stringify(tags.kinds ?? ""));
-  const fuelKeys = Object.keys(tags).filter((key) => key.startsWith("fuel:") && tags[key] === "yes");
+  const fuelKeys = Object.keys(tags).filter(
+    (key) => key.startsWith("fuel:") && tags[key] === "yes",
+  );
   const kinds = parseKinds(fuelKeys.join(" "));
   // A fuel station that lists only its charger also sells fuels, which are unknown.
   return isCharger({ kinds }) ? [] : kinds;

@@ -68,6 +68,7 @@ export function readStationFile(
           first: skippedNumbers[0],
         });
   const [firstStation, ...otherStations] = stationsById.values();
-  if (!firstStation) throw new UserFacingError(warning ?? translate("stations.import.errors.empty"));
+  if (!firstStation)
+    throw new UserFacingError(warning ?? translate("stations.import.errors.empty"));
   return { stations: [firstStation, ...otherStations], warning };
 }
