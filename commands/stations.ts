@@ -7,8 +7,8 @@ import { priceReports, stations } from "@/db/schema/stations";
 import { findOwnStation } from "@/db/stations";
 import { toLocalDateTime } from "@/lib/dates/localDate";
 import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
-import type { PriceReport } from "@/lib/stations/prices";
 import type { Station } from "@/lib/stations/station";
+import type { CngUnit } from "@/lib/units/units";
 
 import type { CommandContext } from "./context";
 import { requestCurrentPosition } from "./position";
@@ -63,7 +63,7 @@ export function retainStation({ database }: CommandContext, station: Station): v
 export function reportPrice(
   context: CommandContext,
   station: Station,
-  price: Pick<PriceReport, "fuelType" | "unitPrice" | "amountUnit">,
+  price: { fuelType: DispensedFuel; unitPrice: number; cngUnit: CngUnit },
 ): void {
   const { database, clock, generateId } = context;
   const reportedAt = toLocalDateTime(clock.getNow());

@@ -4,8 +4,7 @@ import { createTestContext } from "@/test/context";
 import { addFillUp, addVehicle } from "@/test/records";
 import { addReport, createStation } from "@/test/stationRecords";
 
-import { findNewestReport, findRegionalPrice } from "./priceReports";
-import { listStationReports } from "./stationDetail";
+import { findNewestReport, findRegionalPrice, listStationReports } from "./priceReports";
 
 const PETROL = { fuelType: "petrol", today: "2027-01-08" };
 const station = createStation("City Fuel");
@@ -92,10 +91,10 @@ describe("the regional price", () => {
   });
 
   test("never mixes CNG prices per kg and per m³", () => {
-    addReport(context, createStation("By mass"), 80, { fuelType: "cng", amountUnit: "kg" });
+    addReport(context, createStation("By mass"), 80, { fuelType: "cng", cngUnit: "kg" });
     addReport(context, station, 43, {
       fuelType: "cng",
-      amountUnit: "m3",
+      cngUnit: "m3",
       date: "2027-01-02T08:00:00",
     });
     expect(getRegionalPrice({ ...PETROL, fuelType: "cng" })).toEqual({

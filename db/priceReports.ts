@@ -1,21 +1,19 @@
-import { and, desc, eq, gt, lt, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { addDays, type LocalDate } from "@/lib/dates/localDate";
-import { type DispensedFuel, getAmountUnit } from "@/lib/fuel/fuelTypes";
+import { addDays, type LocalDate, type LocalDateTime } from "@/lib/dates/localDate";
+import { DISPENSED_FUELS, type DispensedFuel, getAmountUnit } from "@/lib/fuel/fuelTypes";
 import type { Circle } from "@/lib/geo/bounds";
 import type { Coordinates } from "@/lib/geo/coordinates";
 import {
-  compareNewestFirst,
   computeRegionalPrice,
   type PriceReport,
   REGION_RADIUS_M,
   type RegionalPrice,
 } from "@/lib/stations/prices";
+import type { CngUnit } from "@/lib/units/units";
 
-import { cacheQuery, type Database } from "./database";
-import { fuelEntries } from "./schema/fuel";
-import { priceReports } from "./schema/stations";
-import { vehicles } from "./schema/vehicles";
+import type { Database } from "./database";
+import type { Page } from "./rows";
 import { findStationsWithHistory } from "./stations";
 
 export interface PriceFilter {
@@ -23,91 +21,99 @@ export interface PriceFilter {
   today: LocalDate;
 }
 
-const getReportsQuery = cacheQuery((database) =>
-  database
-    .select({
-      id: priceReports.id,
-      unitPrice: priceReports.unitPrice,
-      amountUnit: priceReports.amountUnit,
-      date: priceReports.reportedAt,
-    })
-    .from(priceReports)
-    .where(
-      and(
-        eq(priceReports.stationId, sql.placeholder("stationId")),
-        eq(priceReports.fuelType, sql.placeholder("fuelType")),
-      ),
-    )
-    .orderBy(desc(priceReports.reportedAt), sql`rowid desc`)
-    .limit(sql.placeholder("limit"))
-    .prepare(),
-);
+interface ReportScope {
+  stationIds: readonly string[];
+  fuelTypes: readonly DispensedFuel[];
+  today: LocalDate;
+}
 
-const getPaidPricesQuery = cacheQuery((database) =>
-  database
-    .select({
-      id: fuelEntries.id,
-      unitPrice: fuelEntries.unitPrice,
-      cngUnit: vehicles.cngUnit,
-      date: fuelEntries.date,
-    })
-    .from(fuelEntries)
-    .innerJoin(vehicles, eq(vehicles.id, fuelEntries.vehicleId))
-    .where(
-      and(
-        eq(fuelEntries.stationId, sql.placeholder("stationId")),
-        eq(fuelEntries.fuelType, sql.placeholder("fuelType")),
-        lt(fuelEntries.date, sql.placeholder("tomorrow")),
-        gt(fuelEntries.unitPrice, 0),
-      ),
-    )
-    .orderBy(desc(fuelEntries.date))
-    .limit(sql.placeholder("limit"))
-    .prepare(),
-);
+type ReportRow = [
+  string,
+  PriceReport["source"],
+  string,
+  DispensedFuel,
+  number,
+  CngUnit,
+  LocalDateTime,
+];
 
-/** A station's newest prices of one fuel. A fill-up counts unless it was free or is dated after today. */
-export function listFuelReports(
+/** SQLite reads a negative limit as none. */
+const ALL_ROWS: Page = { limit: -1, offset: 0 };
+
+/**
+ * Merges the newest `depth` typed prices and `depth` fill-ups of each station and fuel, newest first,
+ * so the cost does not grow with the history. Free fill-ups and those dated after today do not count.
+ */
+function listReports(
+  database: Database,
+  { stationIds, fuelTypes, today }: ReportScope,
+  depth: number,
+  page = ALL_ROWS,
+): PriceReport[] {
+  const rows = database.values<ReportRow>(sql`
+    with scope (station_id, fuel_type) as (
+      select station.value, fuel.value
+      from json_each(${JSON.stringify(stationIds)}) station, json_each(${JSON.stringify(fuelTypes)}) fuel
+    )
+    select report.id, 'report' as source, scope.*, unit_price, cng_unit,
+      reported_at as date, report.rowid as row_id
+    from scope cross join price_reports report on report.rowid in (
+      select rowid from price_reports
+      where station_id = scope.station_id and fuel_type = scope.fuel_type
+      order by reported_at desc, rowid desc limit ${depth}
+    )
+    union all
+    select entry.id, 'fillUp', scope.*, unit_price, cng_unit, date, entry.rowid
+    from scope cross join fuel_entries entry on entry.rowid in (
+      select rowid from fuel_entries
+      where station_id = scope.station_id and fuel_type = scope.fuel_type
+        and date < ${addDays(today, 1)} and unit_price > 0
+      order by date desc, rowid desc limit ${depth}
+    ) cross join vehicles on vehicles.id = entry.vehicle_id
+    order by date desc, source desc, row_id desc limit ${page.limit} offset ${page.offset}
+  `);
+  return rows.map(([id, source, stationId, fuelType, unitPrice, cngUnit, date]) => ({
+    id,
+    source,
+    stationId,
+    fuelType,
+    unitPrice,
+    amountUnit: getAmountUnit(fuelType, cngUnit),
+    date,
+  }));
+}
+
+export function listStationReports(
   database: Database,
   stationId: string,
-  { fuelType, today }: PriceFilter,
-  limit: number,
+  today: LocalDate,
+  page: Page,
 ): PriceReport[] {
-  const parameters = { stationId, fuelType, limit, tomorrow: addDays(today, 1) };
-  const typedPrices = getReportsQuery(database)
-    .all(parameters)
-    .map((row): PriceReport => ({ ...row, fuelType, source: "report" }));
-  const paidPrices = getPaidPricesQuery(database)
-    .all(parameters)
-    .map(({ cngUnit, ...row }): PriceReport => ({
-      ...row,
-      fuelType,
-      amountUnit: getAmountUnit(fuelType, cngUnit),
-      source: "fillUp",
-    }));
-  return [...typedPrices, ...paidPrices].sort(compareNewestFirst).slice(0, limit);
+  const scope = { stationIds: [stationId], fuelTypes: DISPENSED_FUELS, today };
+  return listReports(database, scope, page.offset + page.limit, page);
 }
 
 export function findNewestReport(
   database: Database,
   stationId: string,
-  filter: PriceFilter,
+  { fuelType, today }: PriceFilter,
 ): PriceReport | undefined {
-  return listFuelReports(database, stationId, filter, 1)[0];
+  return listReports(database, { stationIds: [stationId], fuelTypes: [fuelType], today }, 1)[0];
 }
 
 /** The newest report of each station inside `circle`, by station id. */
 export function findNewestReports(
   database: Database,
   circle: Circle,
-  filter: PriceFilter,
+  { fuelType, today }: PriceFilter,
 ): Map<string, PriceReport> {
-  const reports = new Map<string, PriceReport>();
-  for (const { id } of findStationsWithHistory(database, circle)) {
-    const report = findNewestReport(database, id, filter);
-    if (report) reports.set(id, report);
-  }
-  return reports;
+  const stationIds = findStationsWithHistory(database, circle).map(({ id }) => id);
+  const oldestFirst = listReports(
+    database,
+    { stationIds, fuelTypes: [fuelType], today },
+    1,
+  ).reverse();
+  return new Map(oldestFirst.map((report) => [report.stationId, report]));
 }
 
 export function findRegionalPrice(

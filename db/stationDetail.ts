@@ -1,18 +1,12 @@
 import { and, desc, eq, or, sql } from "drizzle-orm";
 
-import type { LocalDate } from "@/lib/dates/localDate";
-import { DISPENSED_FUELS, type DispensedFuel } from "@/lib/fuel/fuelTypes";
-import { compareNewestFirst, type PriceReport } from "@/lib/stations/prices";
+import { DISPENSED_FUELS } from "@/lib/fuel/fuelTypes";
+import { compareNewestFirst } from "@/lib/stations/prices";
 import type { Station } from "@/lib/stations/station";
 import type { CngUnit } from "@/lib/units/units";
 
 import { cacheQuery, type Database } from "./database";
-import {
-  findNewestReport,
-  findRegionalPrice,
-  listFuelReports,
-  type PriceFilter,
-} from "./priceReports";
+import { findNewestReport, findRegionalPrice, type PriceFilter } from "./priceReports";
 import type { Page } from "./rows";
 import { fuelEntries } from "./schema/fuel";
 import { vehicles } from "./schema/vehicles";
@@ -42,33 +36,15 @@ const getFillUpsQuery = cacheQuery((database) =>
     .prepare(),
 );
 
-/** The indexes are ordered by date within a fuel, so merging per fuel avoids sorting a whole history. */
-function readPageAcrossFuels<Row extends { date: string }>(
-  { limit, offset }: Page,
-  listNewestRows: (fuelType: DispensedFuel, rowCount: number) => Row[],
-): Row[] {
-  return DISPENSED_FUELS.flatMap((fuelType) => listNewestRows(fuelType, offset + limit))
-    .sort(compareNewestFirst)
-    .slice(offset, offset + limit);
-}
-
-export function listStationReports(
-  database: Database,
-  stationId: string,
-  today: LocalDate,
-  page: Page,
-): PriceReport[] {
-  return readPageAcrossFuels(page, (fuelType, limit) =>
-    listFuelReports(database, stationId, { fuelType, today }, limit),
-  );
-}
-
 export type StationFillUp = ReturnType<typeof listStationFillUps>[number];
 
-export function listStationFillUps(database: Database, stationId: string, page: Page) {
-  return readPageAcrossFuels(page, (fuelType, limit) =>
-    getFillUpsQuery(database).all({ stationId, fuelType, limit }),
-  );
+/** The index is ordered by date within a fuel, so merging per fuel avoids sorting a whole history. */
+export function listStationFillUps(database: Database, stationId: string, { limit, offset }: Page) {
+  return DISPENSED_FUELS.flatMap((fuelType) =>
+    getFillUpsQuery(database).all({ stationId, fuelType, limit: offset + limit }),
+  )
+    .sort(compareNewestFirst)
+    .slice(offset, offset + limit);
 }
 
 /** The unit in which the user reports CNG prices: that of their CNG vehicle, else kilograms. */

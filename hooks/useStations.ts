@@ -3,7 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 
 import { findStartCircle, findStationHere, searchArea } from "@/commands/stationSearch";
 import { listActiveVehiclesByUse } from "@/db/fuelSuggestions";
-import { getStationDetail, listStationFillUps, listStationReports } from "@/db/stationDetail";
+import { listStationReports } from "@/db/priceReports";
+import { getStationDetail, listStationFillUps } from "@/db/stationDetail";
 import { countUnusedImports } from "@/db/stations";
 import type { DispensedFuel, Tank } from "@/lib/fuel/fuelTypes";
 import type { Bounds } from "@/lib/geo/bounds";

@@ -4,6 +4,7 @@ import { connectStationSet, writeStationSet } from "@/db/stationSet";
 import { toInstant } from "@/lib/dates/localDate";
 import type { PriceReport } from "@/lib/stations/prices";
 import type { Station } from "@/lib/stations/station";
+import type { CngUnit } from "@/lib/units/units";
 
 import { createPoint } from "./drives";
 import { openSqlJsConnection } from "./fakes/sqlJsConnection";
@@ -28,11 +29,11 @@ export function addReport(
   {
     date = "2027-01-08T08:00:00",
     fuelType = "petrol",
-    amountUnit = "L",
-  }: Partial<PriceReport> = {},
+    cngUnit = "kg",
+  }: Partial<PriceReport & { cngUnit: CngUnit }> = {},
 ): void {
   const clock = { getNow: () => toInstant(date) };
-  reportPrice({ ...context, clock }, station, { fuelType, unitPrice, amountUnit });
+  reportPrice({ ...context, clock }, station, { fuelType, unitPrice, cngUnit });
 }
 
 export async function createStationSet(stations: readonly Station[]) {

@@ -87,7 +87,7 @@ function PriceReportForm({
 
   async function submitReport({ unitPrice }: z.output<typeof schema>) {
     if (!(await confirmPrice(unitPrice))) return null;
-    await saveReport(station, { fuelType, unitPrice, amountUnit });
+    await saveReport(station, { fuelType, unitPrice, cngUnit });
     return translate("stations.report.saved");
   }
 

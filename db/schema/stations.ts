@@ -1,7 +1,7 @@
 import { index, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
-import type { AmountUnit } from "@/lib/units/units";
+import type { CngUnit } from "@/lib/units/units";
 
 export const stations = sqliteTable(
   "stations",
@@ -27,9 +27,9 @@ export const priceReports = sqliteTable(
       .notNull()
       .references(() => stations.id, { onDelete: "cascade" }),
     fuelType: text("fuel_type").$type<DispensedFuel>().notNull(),
-    /** Currency units per `amountUnit`. */
+    /** Currency units per litre, kWh or `cngUnit`. */
     unitPrice: real("unit_price").notNull(),
-    amountUnit: text("amount_unit").$type<AmountUnit>().notNull(),
+    cngUnit: text("cng_unit").$type<CngUnit>().notNull(),
     /** A LocalDateTime. */
     reportedAt: text("reported_at").notNull(),
   },

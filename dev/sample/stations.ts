@@ -4,7 +4,7 @@ import { saveStationCache } from "@/commands/stationCache";
 import { reportPrice, retainStation, saveStation } from "@/commands/stations";
 import { fuelEntries } from "@/db/schema/fuel";
 import { addDays, toLocalDate } from "@/lib/dates/localDate";
-import { type DispensedFuel, getAmountUnit } from "@/lib/fuel/fuelTypes";
+import type { DispensedFuel } from "@/lib/fuel/fuelTypes";
 import { filterStationsWithin, type Station } from "@/lib/stations/station";
 import { findSeasonalWeather } from "@/lib/weather/seasonalWeather";
 import { eq } from "drizzle-orm";
@@ -87,8 +87,8 @@ export function insertSampleStations(context: CommandContext): void {
   }
   for (const [station, fuelType, unitPrice, ageHours] of SAMPLE_REPORTS) {
     const time = new Date(context.clock.getNow().getTime() - ageHours * MS_PER_HOUR);
-    const price = { fuelType, unitPrice, amountUnit: getAmountUnit(fuelType, "kg") };
-    reportPrice({ ...context, clock: { getNow: () => time } }, station, price);
+    const clock = { getNow: () => time };
+    reportPrice({ ...context, clock }, station, { fuelType, unitPrice, cngUnit: "kg" });
   }
 }
 

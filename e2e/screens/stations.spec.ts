@@ -35,6 +35,17 @@ test("stations map", async ({ app }) => {
   await app.captureState("stations-electric");
 });
 
+test("stations on the first run", async ({ app }) => {
+  await app.openApp("scenario=empty");
+  await app.pressControl("Continue");
+  await app.pressControl("Stations");
+  await app.expectText("No stations yet");
+  await app.captureState("stations-first-run");
+  await app.pressControl("Allow location");
+  await app.expectText("No recent prices");
+  await app.captureState("stations-no-prices");
+});
+
 test("the zoom limit", async ({ app }) => {
   await openStations(app);
   for (let step = 0; step < 6; step++) await app.pressControl("Zoom out");

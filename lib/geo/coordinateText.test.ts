@@ -3,6 +3,7 @@ import { parseCoordinatePair } from "./coordinateText";
 test.each([
   "53.35, -6.26",
   "53.35,-6.26",
+  "5.335E+01, -6.26e0",
   "53.35 -6.26",
   "53,35; -6,26",
   "53,35, −6,26",

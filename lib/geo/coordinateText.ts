@@ -2,17 +2,18 @@ import { parseNumber } from "@/lib/input/parseNumber";
 
 import type { Coordinates } from "./coordinates";
 
-const DEGREES_PATTERN = /^([-−–+]?)\s*([^\s°a-z]+)\s*°?\s*([nsew]?)$/;
+const DEGREES_PATTERN = /^([-−–+]?)\s*([^\s°a-z]+)(e[-+]?\d+)?\s*°?\s*([nsew]?)$/;
 const MAX_DEGREES_LENGTH = 40;
 /** In order of precedence, since a comma can also be the decimal separator. */
 const PAIR_SEPARATORS = [";", /,\s/, /\s+(?![\snsew°])/i, ","];
 
 function parseDegrees(text: string, positiveSuffix: string, negativeSuffix: string): number {
   if (text.length > MAX_DEGREES_LENGTH) return NaN;
-  const [, sign, digits = "", suffix] = DEGREES_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+  const [, sign, digits = "", exponent = "", suffix] =
+    DEGREES_PATTERN.exec(text.trim().toLowerCase()) ?? [];
   if (suffix && suffix !== positiveSuffix && suffix !== negativeSuffix) return NaN;
   const isNegative = (sign && sign !== "+") || suffix === negativeSuffix;
-  return (parseNumber(digits) ?? NaN) * (isNegative ? -1 : 1);
+  return Number(`${parseNumber(digits) ?? NaN}${exponent}`) * (isNegative ? -1 : 1);
 }
 
 export function isValidPosition({ latitude, longitude }: Coordinates): boolean {

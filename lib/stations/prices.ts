@@ -10,6 +10,7 @@ export interface PriceReport {
   /** The id of the price report or fuel entry, by `source`. */
   id: string;
   source: "report" | "fillUp";
+  stationId: string;
   fuelType: DispensedFuel;
   /** Currency units per `amountUnit`. */
   unitPrice: number;

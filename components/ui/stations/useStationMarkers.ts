@@ -41,6 +41,19 @@ function createMarker(
   };
 }
 
+/** The nearest of the cheapest stations keeps its own marker at every zoom. */
+function clusterListings(
+  listings: readonly StationListing[],
+  zoom: number,
+): Cluster<StationListing>[] {
+  const cheapest = listings.find(({ isCheapest }) => isCheapest);
+  const clusters = clusterPoints(
+    listings.filter((listing) => listing !== cheapest),
+    zoom,
+  );
+  return cheapest ? [...clusters, { center: cheapest, items: [cheapest] }] : clusters;
+}
+
 /** One marker for each station or cluster, with the listings that it stands for. */
 export function useStationMarkers(
   listings: readonly StationListing[] | undefined,
@@ -50,7 +63,7 @@ export function useStationMarkers(
   const localization = useLocalization();
   return useMemo(
     () =>
-      clusterPoints(listings ?? [], zoom).map((cluster) => ({
+      clusterListings(listings ?? [], zoom).map((cluster) => ({
         ...createMarker(localization, cluster, fuelType),
         listings: cluster.items,
       })),

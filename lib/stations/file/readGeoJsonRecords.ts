@@ -13,8 +13,9 @@ import { parseKinds, type StationRecord } from "./stationRecord";
 /** A feature without an amenity comes from another source than OpenStreetMap. */
 const STATION_AMENITIES = ["fuel", "charging_station", ""];
 
+const degreesSchema = z.union([z.number(), z.string().trim().min(1).transform(Number)]);
 const vertexSchema = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([degreesSchema, degreesSchema], z.unknown())
   .transform(([longitude, latitude]) => ({ latitude, longitude }));
 
 /** The vertices of a geometry of any depth, from a point to a multipolygon. */

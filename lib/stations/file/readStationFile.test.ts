@@ -90,6 +90,10 @@ describe("GeoJSON", () => {
     expect(readFeature(tags).kinds).toEqual(expectedKinds);
   });
 
+  test("coordinates can be text", () => {
+    expect(readFeature({}, { type: "Point", coordinates: ["24.9", "60.2"] }).latitude).toBe(60.2);
+  });
+
   test("an outline is placed at its centre", () => {
     const ring = [
       [24, 60],
