@@ -92,7 +92,7 @@ export function useFuelForm({
   const localization = useLocalization();
   const { database } = useAppInstance();
   const [vehicle, setVehicle] = useState(initialVehicle);
-  /** Unlike a suggested station, one that the user chose survives a change of vehicle or fuel. */
+  /** Tells a chosen station from a suggested one of the same name. */
   const [isStationChosen, setIsStationChosen] = useState(initialStation !== undefined);
   const today = useToday();
 
@@ -145,20 +145,22 @@ export function useFuelForm({
   /** The choices that differ from the suggestions for the current tank. */
   function getUserChoices(): Partial<FuelFormValues> {
     const { isFull, paymentMethodId, stationName, stationId } = form.getValues();
-    const suggestion = getFuelSuggestion(database, vehicle, { fuelType });
+    const suggestion = getFuelSuggestion(database, vehicle, today, { fuelType });
+    const keepsStation = isStationChosen || stationName !== suggestion.stationName;
     return {
       ...(isFull !== suggestion.isFull && { isFull }),
       ...(paymentMethodId !== suggestion.paymentMethodId && { paymentMethodId }),
-      ...(stationName !== suggestion.stationName && { stationName, stationId }),
+      ...(keepsStation && { stationName, stationId }),
     };
   }
 
   /** Switches the vehicle or fuel. A new entry takes that tank's suggestions where the user chose nothing. */
   function selectTank(nextVehicle: Vehicle, nextFuelType?: DispensedFuel) {
-    const { stationName, stationId } = form.getValues();
+    const userChoices = getUserChoices();
+    const { stationName, stationId = null } = userChoices;
     const { unitPrice, ...suggestion } = getFuelSuggestion(database, nextVehicle, today, {
       fuelType: nextFuelType,
-      station: isStationChosen && stationName !== null ? { stationName, stationId } : undefined,
+      station: stationName ? { stationName, stationId } : undefined,
     });
     const nextCalculator = createCostCalculator(
       localization,
@@ -167,7 +169,7 @@ export function useFuelForm({
     setVehicle(nextVehicle);
     updateValues({
       vehicleId: nextVehicle.id,
-      ...(stored ? { fuelType: suggestion.fuelType } : { ...suggestion, ...getUserChoices() }),
+      ...(stored ? { fuelType: suggestion.fuelType } : { ...suggestion, ...userChoices }),
       ...(isPriceSuggested && nextCalculator.suggestUnitPrice(form.getValues(), unitPrice)),
     });
   }
