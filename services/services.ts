@@ -16,6 +16,8 @@ import type { ReceiptReader } from "./receiptReader";
 import type { RoutePlanner } from "./routePlanner";
 import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
+import type { StationSource } from "./stationSource";
+import type { WeatherSource } from "./weatherSource";
 
 /** Everything that the app needs from the phone, handed to it by its entry point. */
 export interface Services {
@@ -33,6 +35,8 @@ export interface Services {
   location: LocationService;
   /** Null when the build has no planner. */
   routePlanner: RoutePlanner | null;
+  stationSource: StationSource;
+  weatherSource: WeatherSource;
   speech: Speech;
   intercom: IntercomTransport;
   intercomPermissions: IntercomPermissions;

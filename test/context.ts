@@ -17,6 +17,8 @@ import { createFakeRadioNetwork } from "./fakes/fakeRadioNetwork";
 import { createFakeReceiptReader } from "./fakes/fakeReceiptReader";
 import { createFakeSharing } from "./fakes/fakeSharing";
 import { createFakeSpeech } from "./fakes/fakeSpeech";
+import { createFakeStationSource } from "./fakes/fakeStationSource";
+import { createFakeWeatherSource } from "./fakes/fakeWeatherSource";
 import { createMemoryFileStore } from "./fakes/memoryFileStore";
 import { createMemoryKeyValueStore } from "./fakes/memoryKeyValueStore";
 import { createSqlJsDatabaseFiles } from "./fakes/sqlJsDatabaseFiles";
@@ -78,6 +80,8 @@ export async function createTestContext(options: TestOptions = {}) {
     sharing: createFakeSharing(),
     location: createFakeLocation(),
     routePlanner: null,
+    stationSource: createFakeStationSource(),
+    weatherSource: createFakeWeatherSource(),
     speech: createFakeSpeech(),
     notifier: createFakeNotifier(clock),
     clock,

@@ -9,6 +9,7 @@ import { IconButton, Notice, QueryScreen, Screen } from "@/components/ui/primiti
 import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
 import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
 import { OpenTripBanner } from "@/components/ui/trips/OpenTripBanner";
+import { WeatherCard } from "@/components/ui/weather/WeatherCard";
 import { useFuelDraftRecovery } from "@/hooks/useFuelDraftRecovery";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useGarage } from "@/hooks/useVehicles";
@@ -49,6 +50,7 @@ export function GarageScreen() {
                 <>
                   <RoomBanner />
                   <OpenTripBanner />
+                  <WeatherCard />
                   <MonthHero summary={month} />
                   {lastUsedVehicleId === null ? (
                     <>

@@ -21,6 +21,10 @@ import { FirstRunScreen } from "@/app/settings/FirstRunScreen";
 import { PaymentMethodsScreen } from "@/app/settings/PaymentMethodsScreen";
 import { SettingsScreen } from "@/app/settings/SettingsScreen";
 import { UnitsScreen } from "@/app/settings/UnitsScreen";
+import { PriceReportFormScreen } from "@/app/stations/PriceReportFormScreen";
+import { StationDetailScreen } from "@/app/stations/StationDetailScreen";
+import { StationFormScreen } from "@/app/stations/StationFormScreen";
+import { StationImportScreen } from "@/app/stations/StationImportScreen";
 import { MileageClaimScreen } from "@/app/trips/MileageClaimScreen";
 import { MileageRatesFormScreen } from "@/app/trips/MileageRatesFormScreen";
 import { TripDetailScreen } from "@/app/trips/TripDetailScreen";
@@ -58,6 +62,8 @@ export const RootStack = createNativeStackNavigator({
         TripRecorder: TripRecorderScreen,
         TripDetail: TripDetailScreen,
         MileageClaim: MileageClaimScreen,
+        StationDetail: StationDetailScreen,
+        StationImport: StationImportScreen,
         Settings: SettingsScreen,
         Units: UnitsScreen,
         PaymentMethods: PaymentMethodsScreen,
@@ -80,6 +86,8 @@ export const RootStack = createNativeStackNavigator({
         DocumentForm: DocumentFormScreen,
         TripForm: TripFormScreen,
         MileageRatesForm: MileageRatesFormScreen,
+        StationForm: StationFormScreen,
+        PriceReportForm: PriceReportFormScreen,
         PhotoViewer: PhotoViewerScreen,
         TourRoom: TourRoomScreen,
       },

@@ -3,6 +3,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 import { AnalyticsScreen } from "@/app/analytics/AnalyticsScreen";
 import { GarageScreen } from "@/app/garage/GarageScreen";
 import { LobbyScreen } from "@/app/intercom/LobbyScreen";
+import { StationsScreen } from "@/app/stations/StationsScreen";
 import { TripsScreen } from "@/app/trips/TripsScreen";
 import { type TabAppearance, TabBar } from "@/components/ui/global/TabBar";
 import { useIsRoomOpen } from "@/hooks/useIntercom";
@@ -12,6 +13,7 @@ import { useHasOpenTrip } from "@/hooks/useOpenTrip";
 const TAB_SCREENS = {
   Garage: GarageScreen,
   Trips: TripsScreen,
+  Stations: StationsScreen,
   Analytics: AnalyticsScreen,
   Intercom: LobbyScreen,
 };
@@ -27,6 +29,7 @@ function AppTabBar(props: BottomTabBarProps) {
       label: translate("trips.title"),
       activity: hasOpenTrip ? translate("trips.inProgress") : undefined,
     },
+    Stations: { icon: "gas-station", label: translate("stations.title") },
     Analytics: { icon: "chart-box-outline", label: translate("analytics.title") },
     Intercom: {
       icon: "radio-handheld",

@@ -12,6 +12,7 @@ import {
 import type { IconName } from "@/constants/icons";
 import { useServices } from "@/hooks/useAppInstance";
 import { useLocalization } from "@/hooks/useLocalization";
+import { useStationAttribution } from "@/hooks/useStations";
 
 const PRIVACY_TOPICS = [
   { key: "privacy.local", icon: "cellphone-lock" },
@@ -26,23 +27,35 @@ const CREDIT_TOPICS = [
 
 type TopicKey = (typeof PRIVACY_TOPICS | typeof CREDIT_TOPICS)[number]["key"];
 
-function TopicCards({ topics }: { topics: readonly { key: TopicKey; icon: IconName }[] }) {
-  const { translate } = useLocalization();
-  return topics.map(({ key, icon }) => (
-    <Card key={key}>
+function TopicCard({ icon, title, text }: { icon: IconName; title: string; text: string }) {
+  return (
+    <Card>
       <Row accessible tabIndex={0} gap="md" align="flex-start">
         <IconTile icon={icon} tone="brand" />
         <Column flex={1}>
-          <Text variant="label">{translate(`settings.about.${key}.title`)}</Text>
-          <Text color="onSurfaceVariant">{translate(`settings.about.${key}.text`)}</Text>
+          <Text variant="label">{title}</Text>
+          <Text color="onSurfaceVariant">{text}</Text>
         </Column>
       </Row>
     </Card>
+  );
+}
+
+function TopicCards({ topics }: { topics: readonly { key: TopicKey; icon: IconName }[] }) {
+  const { translate } = useLocalization();
+  return topics.map(({ key, icon }) => (
+    <TopicCard
+      key={key}
+      icon={icon}
+      title={translate(`settings.about.${key}.title`)}
+      text={translate(`settings.about.${key}.text`)}
+    />
   ));
 }
 
 export function AboutScreen() {
   const { translate } = useLocalization();
+  const { data: stationAttribution } = useStationAttribution();
   const { appVersion } = useServices();
   return (
     <Screen title={translate("settings.about.title")}>
@@ -53,6 +66,18 @@ export function AboutScreen() {
         </Section>
         <Section title={translate("settings.about.creditsHeading")}>
           <TopicCards topics={CREDIT_TOPICS} />
+          {stationAttribution ? (
+            <TopicCard
+              icon="gas-station"
+              title={translate("stations.creditTitle")}
+              text={stationAttribution}
+            />
+          ) : null}
+          <TopicCard
+            icon="weather-partly-cloudy"
+            title={translate("weather.credit.title")}
+            text={translate("weather.credit.text")}
+          />
         </Section>
       </ScrollContent>
     </Screen>

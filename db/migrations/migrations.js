@@ -5,6 +5,7 @@ import m0000 from './0000_create_core_tables.sql';
 import m0001 from './0001_pending_settings.sql';
 import m0002 from './0002_cover_fuel_sums.sql';
 import m0003 from './0003_create_trips.sql';
+import m0004 from './0004_create_stations.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_create_trips.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

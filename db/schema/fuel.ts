@@ -68,6 +68,9 @@ export const fuelEntries = sqliteTable(
     ),
     index("fuel_entries_odometer").on(table.vehicleId, table.tank, table.odometerKm),
     index("fuel_entries_station_name").on(table.stationName, table.fuelType, table.date),
+    index("fuel_entries_station")
+      .on(table.stationId, table.fuelType, table.date)
+      .where(sql`station_id is not null`),
     index("fuel_entries_receipt")
       .on(table.receiptPath)
       .where(sql`receipt_path is not null`),

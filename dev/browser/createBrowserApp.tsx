@@ -2,8 +2,11 @@ import { App } from "@/app/App";
 import { SvgMap } from "@/components/ui/map/SvgMap";
 import type { NativeViews } from "@/services/nativeViews";
 import type { Services } from "@/services/services";
+import { seasonalWeatherSource } from "@/services/weatherSource";
 import { createFakeIntercomPermissions } from "@/test/fakes/fakeIntercomPermissions";
 import { createFakePdfPrinter } from "@/test/fakes/fakePdfPrinter";
+import { createFakeStationSource } from "@/test/fakes/fakeStationSource";
+import { createFakeWeatherSource } from "@/test/fakes/fakeWeatherSource";
 import { createSqlJsDatabaseFiles } from "@/test/fakes/sqlJsDatabaseFiles";
 import { randomUUID } from "expo-crypto";
 import { clear, createStore, del, get, set } from "idb-keyval";
@@ -28,6 +31,7 @@ import { browserSpeech } from "./speech";
 import { createSimulatedIntercom } from "../sample/intercom";
 import { sampleReceiptReader } from "../sample/receipts";
 import { seedScenario } from "../sample/seedScenario";
+import { SAMPLE_STATIONS } from "../sample/stations";
 
 const nativeViews: NativeViews = {
   DatePicker: BrowserDatePicker,
@@ -70,6 +74,8 @@ export async function createBrowserApp(): Promise<ComponentType> {
     locale: getBrowserLocale(),
     location: createBrowserLocation(scenario),
     routePlanner: scenario === "offline" ? null : fakeRoutePlanner,
+    stationSource: createFakeStationSource(SAMPLE_STATIONS, scenario === "offline"),
+    weatherSource: scenario === "offline" ? createFakeWeatherSource("slow") : seasonalWeatherSource,
     appVersion: "development",
     generateId: randomUUID,
     openSystemSettings: async () => window.alert("On a phone, this opens the system settings."),

@@ -10,6 +10,7 @@ import type { Services } from "@/services/services";
 import { insertSampleDocuments } from "./documents";
 import { insertFleet, insertSampleGarage } from "./garages";
 import { insertFleetMaintenance, insertSampleMaintenance } from "./maintenance";
+import { cacheSampleStations, cacheSampleWeather, insertSampleStations } from "./stations";
 import { insertFleetTrips, insertSampleTrips } from "./trips";
 import type { Scenario } from "../browser/scenario";
 
@@ -46,5 +47,8 @@ export async function seedScenario(
   insertSampleGarage(context);
   insertSampleTrips(context);
   insertSampleMaintenance(context);
+  insertSampleStations(context);
   await insertSampleDocuments(context);
+  await cacheSampleStations(context);
+  if (scenario === "offline") await cacheSampleWeather(context);
 }

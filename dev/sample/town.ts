@@ -8,7 +8,7 @@ const BLOCK_LENGTH_M = 420;
 const POINTS_PER_BLOCK = 6;
 
 /** Skews and bends the grid, so that its streets look like real ones. */
-function locateGridPoint(column: number, row: number): Coordinates {
+export function locateGridPoint(column: number, row: number): Coordinates {
   return createPoint(
     BLOCK_LENGTH_M * (column - 0.12 * row + 0.22 * Math.sin(row * 0.9 + column * 0.5)),
     BLOCK_LENGTH_M * (row + 0.16 * column + 0.22 * Math.sin(column * 0.8 - row * 0.4)),

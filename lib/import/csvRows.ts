@@ -29,19 +29,19 @@ function decodeText(bytes: Uint8Array, translate: Translate): string {
  * The delimiter that yields the most cells free of other delimiters. Papa Parse's own guess expects
  * rows of equal length, which titles and sections break, and is misled by decimal commas.
  */
-function detectDelimiter(text: string): string {
+function detectDelimiter(text: string, delimiters: readonly string[]): string {
   const lines = text
     .slice(0, DELIMITER_SAMPLE_LENGTH)
     .replace(/"[^"\n]*"/g, "")
     .split("\n");
-  const cellCounts = DELIMITERS.map(
+  const cellCounts = delimiters.map(
     (delimiter) =>
       lines
         .filter((line) => line.includes(delimiter))
         .flatMap((line) => line.split(delimiter))
         .filter((cell) => !/[;\t|]/.test(cell)).length,
   );
-  return DELIMITERS[cellCounts.indexOf(Math.max(...cellCounts))] ?? ",";
+  return delimiters[cellCounts.indexOf(Math.max(...cellCounts))] ?? ",";
 }
 
 /** Repairs spaces before an opening quote, and text after a closing one: `"Full tank" 2`. */
@@ -55,9 +55,13 @@ function repairQuotes(text: string, delimiter: string): string {
 }
 
 /** The non-empty rows of a CSV file. Throws UserFacingError when it cannot be split into rows. */
-export function readCsvRows(bytes: Uint8Array, translate: Translate): CsvRow[] {
+export function readCsvRows(
+  bytes: Uint8Array,
+  translate: Translate,
+  { delimiters = DELIMITERS, maxRowCount = MAX_ROW_COUNT } = {},
+): CsvRow[] {
   const text = decodeText(bytes, translate).replace(/\r\n?/g, "\n").replaceAll("\0", "");
-  const delimiter = detectDelimiter(text);
+  const delimiter = detectDelimiter(text, delimiters);
   const rows: CsvRow[] = [];
   let line = 1;
 
@@ -75,9 +79,9 @@ export function readCsvRows(bytes: Uint8Array, translate: Translate): CsvRow[] {
       }
       const content = data.join("");
       if (content.trim() !== "") rows.push({ line, cells: data.map((cell) => cell.trim()) });
-      if (rows.length > MAX_ROW_COUNT) {
+      if (rows.length > maxRowCount) {
         throw new UserFacingError(
-          translate("csvImport.errors.tooManyRows", { limit: MAX_ROW_COUNT }),
+          translate("csvImport.errors.tooManyRows", { limit: maxRowCount }),
         );
       }
       line += content.split("\n").length;

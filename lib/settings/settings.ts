@@ -3,6 +3,7 @@ import { z } from "zod";
 import { mileageRatesSchema } from "@/lib/trips/mileageClaim";
 import { EFFICIENCY_FORMATS } from "@/lib/units/efficiency";
 import { DISTANCE_UNITS, VOLUME_UNITS } from "@/lib/units/units";
+import { weatherSchema } from "@/lib/weather/weather";
 
 import { type DeviceLocale, getDefaultUnitSettings } from "./unitSettings";
 
@@ -21,6 +22,8 @@ export const settingsSchema = z.object({
   talkMode: z.enum(["hold", "toggle"]).default("hold"),
   isGuidanceMuted: z.boolean().default(false),
   mileageRates: mileageRatesSchema.nullable().default(null),
+  lastWeather: weatherSchema.nullable().default(null),
+  isWeatherOfferDismissed: z.boolean().default(false),
   hasCompletedFirstRun: z.boolean().default(false),
 });
 

@@ -19,9 +19,11 @@ import reminders from "./reminders.json";
 import reports from "./reports.json";
 import service from "./service.json";
 import settings from "./settings.json";
+import stations from "./stations.json";
 import trips from "./trips.json";
 import units from "./units.json";
 import vehicles from "./vehicles.json";
+import weather from "./weather.json";
 
 export const en = {
   analytics,
@@ -45,7 +47,9 @@ export const en = {
   receipts,
   service,
   settings,
+  stations,
   trips,
   units,
   vehicles,
+  weather,
 };

@@ -11,6 +11,7 @@ import { deviceNotifier } from "./notifier";
 import { deviceSpeech } from "./speech";
 import type { NativeViews } from "../nativeViews";
 import type { Services } from "../services";
+import { seasonalWeatherSource } from "../weatherSource";
 import { openDeviceDatabase } from "./database";
 import { deviceDatabaseFiles } from "./databaseFiles";
 import { DeviceDatePicker } from "./DeviceDatePicker";
@@ -22,6 +23,7 @@ import { deviceLocation } from "./location";
 import { devicePdfPrinter } from "./pdfPrinter";
 import { devicePhotoPicker } from "./photoPicker";
 import { deviceReceiptReader } from "./receiptReader";
+import { deviceStationSource } from "./stationSource";
 import { IS_SYSTEM_MAP_AVAILABLE, SystemMap } from "./SystemMap";
 
 export function createDeviceServices(): Services {
@@ -42,6 +44,8 @@ export function createDeviceServices(): Services {
     intercomPermissions: deviceIntercomPermissions,
     location: deviceLocation,
     routePlanner: null,
+    stationSource: deviceStationSource,
+    weatherSource: seasonalWeatherSource,
     clock: { getNow: () => new Date() },
     locale: { languageTag, regionCode, currencyCode, decimalSeparator: decimalSeparator ?? "." },
     appVersion: Constants.expoConfig?.version ?? "",
