@@ -7,6 +7,7 @@ import { fuelEntries } from "./schema/fuel";
 import { manualReadings } from "./schema/odometer";
 import { reminders } from "./schema/reminders";
 import { expenses, serviceRecords } from "./schema/service";
+import { priceReports, stations } from "./schema/stations";
 import { trips } from "./schema/trips";
 import { vehicles } from "./schema/vehicles";
 
@@ -15,15 +16,15 @@ const RECORD_TABLES = [
   { kind: "fuelEntries", table: fuelEntries },
   { kind: "services", table: serviceRecords },
   { kind: "expenses", table: expenses },
+  { kind: "trips", table: trips },
   { kind: "reminders", table: reminders },
   { kind: "documents", table: documents },
-  { kind: "trips", table: trips },
   { kind: "readings", table: manualReadings },
 ] as const;
 
 type VehicleRecordKind = (typeof RECORD_TABLES)[number]["kind"] | "photos";
 
-export interface RecordCount<Kind = VehicleRecordKind | "vehicles"> {
+export interface RecordCount<Kind = VehicleRecordKind | "vehicles" | "stations" | "priceReports"> {
   kind: Kind;
   count: number;
 }
@@ -54,5 +55,7 @@ export function countRecords(database: Database): RecordCount[] {
   return [
     { kind: "vehicles", count: countRows(database, vehicles) },
     ...countByKind(database, null),
+    { kind: "stations", count: countRows(database, stations) },
+    { kind: "priceReports", count: countRows(database, priceReports) },
   ];
 }

@@ -5,6 +5,7 @@ import { scaleText } from "./scaleText";
 
 const LOCAL_URL_PATTERN = /^(http:\/\/127\.0\.0\.1:|blob:|data:)/;
 const START_TIMEOUT_MS = 120_000;
+const SAFE_AREA_INSETS = { top: 28, bottom: 20 };
 const RENDER_DELAY_MS = 300;
 
 function createAppDriver(page: Page, testInfo: TestInfo) {
@@ -98,6 +99,8 @@ export const test = base.extend<{ app: AppDriver }>({
         problems.push(`Non-local request: ${request.url()}`),
     );
 
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
     const { fontScale = 1 } = testInfo.project.metadata;
     if (fontScale !== 1) await page.addInitScript(scaleText, fontScale);
 

@@ -1,5 +1,3 @@
-import { useWatch } from "react-hook-form";
-
 import { findAverageEfficiency, findMedianKmPerAmount } from "@/db/efficiency";
 import { previewInterval } from "@/db/fuelChain";
 import { findOdometerConflict } from "@/db/odometerCheck";
@@ -18,15 +16,11 @@ import { useLocalization } from "./useLocalization";
 import { useSettings } from "./useSettings";
 
 /** Describes the efficiency that the fill-up in the form would have once saved. */
-export function useFuelPreview({ form, vehicle, tank, stored, parseAmount }: FuelFormState) {
+export function useFuelPreview({ values, vehicle, tank, stored, amount }: FuelFormState) {
   const { translate, formatter, codecs } = useLocalization();
   const settings = useSettings();
-  const [date, odometerText, isFull, missedPrevious] = useWatch({
-    control: form.control,
-    name: ["date", "odometerKm", "isFull", "missedPrevious"],
-  });
-  const amount = useWatch({ control: form.control, compute: parseAmount });
-  const odometerKm = codecs.distance.parseText(odometerText);
+  const { date, isFull, missedPrevious } = values;
+  const odometerKm = codecs.distance.parseText(values.odometerKm);
   const chain = { vehicleId: vehicle.id, tank: tank.tank };
   const candidate =
     odometerKm !== null && amount

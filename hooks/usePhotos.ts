@@ -1,16 +1,12 @@
-import { createContext, useContext } from "react";
+import { useContext } from "react";
 
 import type { PhotoInput } from "@/lib/photos/photoInput";
 import type { PhotoSource } from "@/services/photoPicker";
 
 import { useServices } from "./useAppInstance";
 import { useDialog } from "./useDialog";
+import { DraftGuardContext } from "./useFormDraft";
 import { useLocalization } from "./useLocalization";
-
-/** Runs `task` while a form's values are stored, since Android may kill the app behind the camera. */
-export type DraftGuard = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
-export const DraftGuardContext = createContext<DraftGuard>((task) => task());
 
 interface PickOptions {
   title?: string;

@@ -16,18 +16,18 @@ const SCAN_TIMEOUT_MS = 30_000;
 type ScanState =
   | { status: "cropping"; photo: PhotoInput }
   | { status: "reading"; progress: number }
-  | { status: ReceiptOutcome | "idle" | "restored" | "timedOut" | "failed" };
+  | { status: ReceiptOutcome | "idle" | "timedOut" | "failed" };
 
 /** The steps of a scan in the fuel form: pick a photo, crop it, read it and fill in the fields. */
 export function useReceiptScan(formState: FuelFormState) {
-  const { form, isRestored, updateValues } = formState;
+  const { form, updateValues } = formState;
   const { receiptReader, locale, logError } = useServices();
   const { translate } = useLocalization();
   const { runAction } = useAction();
   const today = useToday();
   const pickPhoto = usePickPhoto();
   const getPhotoUri = usePhotoUri();
-  const [scan, setScan] = useState<ScanState>({ status: isRestored ? "restored" : "idle" });
+  const [scan, setScan] = useState<ScanState>({ status: "idle" });
   const activeControllerRef = useRef<AbortController | null>(null);
 
   // The user can switch the vehicle or the fuel while a receipt is being read.

@@ -9,6 +9,7 @@ import {
   DetailList,
   Icon,
   ListRow,
+  FailureNotice,
   Notice,
   QueryView,
   Screen,
@@ -146,14 +147,7 @@ export function ReportsScreen({
         />
       </ScrollContent>
       <ScreenFooter>
-        {failureCause !== null && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title={translate("reports.failed")}
-            message={failureCause}
-          />
-        )}
+        <FailureNotice title={translate("reports.failed")} cause={failureCause} />
         <Button
           icon="share-variant-outline"
           label={translate(failureCause === null ? "reports.generate" : "common.retry")}

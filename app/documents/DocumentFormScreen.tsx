@@ -93,6 +93,7 @@ function DocumentForm({
     <FormScreen
       title={stored ? editTitle : translate("documents.add")}
       form={form}
+      attachPhoto={(photo, { photos }) => ({ photos: [...photos, photo] })}
       submitLabel={translate("documents.form.save")}
       onSubmit={submitDocument}
       deletion={isRenewal ? null : deletion}

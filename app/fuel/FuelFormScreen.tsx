@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useWatch } from "react-hook-form";
 
-import { runWithFuelDraft } from "@/commands/fuelDraft";
 import { deleteFuelEntry } from "@/commands/fuelEntries";
 import { CostFields } from "@/components/ui/fuel/CostFields";
 import { PaymentMethodField } from "@/components/ui/fuel/PaymentMethodField";
@@ -22,18 +20,16 @@ import {
 } from "@/components/ui/primitives";
 import { ReceiptScanner } from "@/components/ui/receipts/ReceiptScanner";
 import { VehicleChip } from "@/components/ui/vehicles/VehicleSelect";
-import { useServices } from "@/hooks/useAppInstance";
 import { useCommand } from "@/hooks/useCommand";
+import { useFuelForm } from "@/hooks/useFuelForm";
 import {
   type FuelFormSnapshot,
   type FuelFormTarget,
-  useFuelForm,
   useFuelFormSnapshot,
-} from "@/hooks/useFuelForm";
+} from "@/hooks/useFuelFormSnapshot";
 import { useFuelPreview } from "@/hooks/useFuelPreview";
 import { useFuelSubmit } from "@/hooks/useFuelSubmit";
 import { useLocalization } from "@/hooks/useLocalization";
-import { type DraftGuard, DraftGuardContext } from "@/hooks/usePhotos";
 import { listAcceptedFuels } from "@/lib/fuel/fuelTypes";
 import { joinDetails } from "@/lib/text/joinDetails";
 
@@ -47,7 +43,7 @@ export function FuelFormScreen({ route }: StaticScreenProps<FuelFormTarget>) {
 
 function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
   const { translate } = useLocalization();
-  const services = useServices();
+
   const state = useFuelForm(snapshot);
   const preview = useFuelPreview(state);
   const submitEntry = useFuelSubmit(state);
@@ -55,10 +51,7 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
 
   const { form, vehicle, tank, stored, updateValues, selectTank } = state;
   const { control } = form;
-  const [date, fuelType, isFull, missedPrevious, paymentMethodId, receipt] = useWatch({
-    control,
-    name: ["date", "fuelType", "isFull", "missedPrevious", "paymentMethodId", "receipt"],
-  });
+  const { date, fuelType, isFull, missedPrevious, paymentMethodId, receipt } = state.values;
   const wording = { context: tank.tank };
   const fuelSelect = {
     label: translate("fuel.form.fuelType"),
@@ -69,13 +62,12 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
     value: fuelType,
     onChange: (value: typeof fuelType) => selectTank(vehicle, value),
   };
-  const runWithDraft: DraftGuard = (task) =>
-    runWithFuelDraft(services, { entryId: stored?.id ?? null, values: form.getValues() }, task);
 
   return (
     <FormScreen
       title={translate(stored ? "fuel.edit" : "fuel.add", wording)}
       form={form}
+      attachPhoto={(photo) => ({ receipt: photo })}
       submitLabel={translate("fuel.form.save", wording)}
       submitDetail={preview.resultText}
       onSubmit={async (input) =>
@@ -104,9 +96,9 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
         />
       </ChipRow>
       {vehicle.secondFuelType && <SegmentedControl {...fuelSelect} />}
-      <DraftGuardContext value={runWithDraft}>
-        <ReceiptScanner state={state} />
-      </DraftGuardContext>
+
+      <ReceiptScanner state={state} />
+
       <OdometerField
         autoFocus={!stored}
         control={control}
@@ -151,13 +143,13 @@ function FuelForm({ snapshot }: { snapshot: FuelFormSnapshot }) {
           <ChipSelect {...fuelSelect} />
         </Section>
       )}
-      <DraftGuardContext value={runWithDraft}>
-        <PhotoField
-          label={translate("fuel.form.receipt")}
-          value={receipt}
-          onChange={(value) => updateValues({ receipt: value })}
-        />
-      </DraftGuardContext>
+
+      <PhotoField
+        label={translate("fuel.form.receipt")}
+        value={receipt}
+        onChange={(value) => updateValues({ receipt: value })}
+      />
+
       <FormTextField
         multiline
         control={control}

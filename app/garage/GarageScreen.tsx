@@ -10,7 +10,7 @@ import { ReminderBell } from "@/components/ui/reminders/ReminderBell";
 import { ReminderStrip } from "@/components/ui/reminders/ReminderStrip";
 import { OpenTripBanner } from "@/components/ui/trips/OpenTripBanner";
 import { WeatherCard } from "@/components/ui/weather/WeatherCard";
-import { useFuelDraftRecovery } from "@/hooks/useFuelDraftRecovery";
+import { useDraftRecovery } from "@/hooks/useFormDraft";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useGarage } from "@/hooks/useVehicles";
 
@@ -19,7 +19,7 @@ import { Shortcuts } from "./Shortcuts";
 import { VaultRow } from "./VaultRow";
 
 export function GarageScreen() {
-  useFuelDraftRecovery();
+  useDraftRecovery();
   const navigation = useNavigation();
   const { translate } = useLocalization();
   const title = translate("garage.title");

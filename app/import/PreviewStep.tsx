@@ -8,7 +8,7 @@ import {
   Button,
   Column,
   IconButton,
-  Notice,
+  FailureNotice,
   QueryView,
   Screen,
   ScreenFooter,
@@ -85,14 +85,7 @@ export function PreviewStep({ onChooseFile, ...summaryProps }: PreviewStepProps)
       )}
       {plan && records.length > 0 && (
         <ScreenFooter>
-          {failureCause !== null && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title={translate("common.errors.save")}
-              message={failureCause}
-            />
-          )}
+          <FailureNotice title={translate("common.errors.save")} cause={failureCause} />
           <Button
             label={translate("csvImport.preview.submit", { count: records.length })}
             detail={

@@ -2,7 +2,7 @@ import {
   Button,
   EmptyState,
   ListRow,
-  Notice,
+  FailureNotice,
   Screen,
   ScrollContent,
   Section,
@@ -43,14 +43,7 @@ export function StartStep({ isBusy, failureCause, onChooseFile }: StartStepProps
             onPress={onChooseFile}
           />
         </EmptyState>
-        {failureCause !== null && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title={translate("csvImport.start.failure")}
-            message={failureCause}
-          />
-        )}
+        <FailureNotice title={translate("csvImport.start.failure")} cause={failureCause} />
         <Section title={translate("csvImport.start.sources")}>
           {LISTED_FORMATS.map((format) => (
             <ListRow

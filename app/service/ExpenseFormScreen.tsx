@@ -75,6 +75,7 @@ function ExpenseForm({ stored, vehicleId: initialVehicleId }: ExpenseSnapshot) {
     <FormScreen
       title={translate(stored ? "expenses.edit" : "expenses.add")}
       form={form}
+      attachPhoto={(takenPhoto) => ({ photo: takenPhoto })}
       submitLabel={translate("expenses.save")}
       submitDetail={joinDetails(
         translate(`expenses.categories.${category}`),

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { deleteService, saveService } from "@/commands/services";
@@ -26,6 +25,7 @@ import {
   useServiceSnapshot,
 } from "@/hooks/useServiceHistory";
 import { useToday } from "@/hooks/useToday";
+import { useVehicles } from "@/hooks/useVehicles";
 import { toggleItem } from "@/lib/input/toggleItem";
 import { toPhotoInput } from "@/lib/photos/photoInput";
 import {
@@ -60,12 +60,12 @@ function ServiceForm({
   const reviewOdometer = useOdometerReview();
   const storeService = useCommand(saveService);
   const removeService = useCommand(deleteService);
-  const [vehicle, setVehicle] = useState(snapshot.vehicle);
+  const { data: vehicles = [snapshot.vehicle] } = useVehicles();
 
   const form = useForm<ServiceFormValues, unknown, ServiceInput>({
     resolver: zodResolver(createServiceFormSchema(localization, stored)),
     defaultValues: {
-      vehicleId: vehicle.id,
+      vehicleId: snapshot.vehicle.id,
       date: stored?.date ?? today,
       types: stored?.types ?? initialTypes,
       odometerKm: codecs.distance.formatText(stored?.odometerKm),
@@ -97,6 +97,7 @@ function ServiceForm({
     <FormScreen
       title={translate(stored ? "service.edit" : "service.add")}
       form={form}
+      attachPhoto={(invoice) => ({ invoice })}
       submitLabel={translate("service.form.save")}
       submitDetail={translate("service.form.total", {
         total: formatter.formatMoney(sumServiceForm(values, codecs)),
@@ -111,11 +112,8 @@ function ServiceForm({
     >
       <ChipRow>
         <VehicleChip
-          vehicleId={vehicle.id}
-          onSelect={(selected) => {
-            setVehicle(selected);
-            updateValues({ vehicleId: selected.id });
-          }}
+          vehicleId={values.vehicleId}
+          onSelect={({ id }) => updateValues({ vehicleId: id })}
         />
         <DateChip
           label={translate("common.date")}
@@ -125,7 +123,7 @@ function ServiceForm({
       </ChipRow>
       <ServiceTypeField
         label={translate("service.form.types")}
-        vehicles={[vehicle]}
+        vehicles={vehicles.filter(({ id }) => id === values.vehicleId)}
         selectedTypes={values.types}
         onToggle={(type) => updateValues({ types: toggleItem(values.types, type) })}
         error={formState.errors.types?.message}
@@ -134,7 +132,7 @@ function ServiceForm({
         kind="number"
         control={control}
         name="odometerKm"
-        position={{ id: stored?.id, vehicleId: vehicle.id, date: values.date }}
+        position={{ id: stored?.id, vehicleId: values.vehicleId, date: values.date }}
       />
       <PartsField control={control} />
       <FormTextField

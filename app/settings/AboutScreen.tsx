@@ -18,11 +18,14 @@ const PRIVACY_TOPICS = [
   { key: "privacy.local", icon: "cellphone-lock" },
   { key: "privacy.backup", icon: "cloud-off-outline" },
   { key: "privacy.photos", icon: "image-lock-outline" },
+  { key: "privacy.location", icon: "map-marker-outline" },
+  { key: "privacy.intercom", icon: "radio-handheld" },
 ] as const;
 
 const CREDIT_TOPICS = [
   { key: "credits.typeface", icon: "format-font" },
   { key: "credits.logos", icon: "car-info" },
+  { key: "credits.recognition", icon: "line-scan" },
 ] as const;
 
 type TopicKey = (typeof PRIVACY_TOPICS | typeof CREDIT_TOPICS)[number]["key"];

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { StaticScreenProps } from "@react-navigation/native";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { saveManualReading } from "@/commands/manualReadings";
@@ -9,6 +9,7 @@ import { OdometerField } from "@/components/ui/odometer/OdometerField";
 import { ChipRow, DateChip, FormScreen } from "@/components/ui/primitives";
 import { useServices } from "@/hooks/useAppInstance";
 import { useCommand } from "@/hooks/useCommand";
+import { useFormValues } from "@/hooks/useFormValues";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useOdometerReview } from "@/hooks/useOdometer";
 import { toLocalDateTime } from "@/lib/dates/localDate";
@@ -33,7 +34,7 @@ export function OdometerFormScreen({ route }: StaticScreenProps<{ vehicleId: str
     resolver: zodResolver(schema),
     defaultValues: { date: toLocalDateTime(clock.getNow()), odometerKm: "" },
   });
-  const date = useWatch({ control: form.control, name: "date" });
+  const [{ date }, updateValues] = useFormValues(form);
 
   async function submitReading(values: z.output<typeof schema>) {
     const reading = { ...values, vehicleId };
@@ -54,7 +55,7 @@ export function OdometerFormScreen({ route }: StaticScreenProps<{ vehicleId: str
           mode="datetime"
           label={translate("common.date")}
           value={date}
-          onChange={(value) => form.setValue("date", value, { shouldDirty: true })}
+          onChange={(value) => updateValues({ date: value })}
         />
       </ChipRow>
       <OdometerField

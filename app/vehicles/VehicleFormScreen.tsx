@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useForm, useWatch } from "react-hook-form";
+import { useForm } from "react-hook-form";
 
 import { deleteVehicle, saveVehicle } from "@/commands/vehicles";
 import {
@@ -15,6 +15,7 @@ import { FuelSystemFields } from "@/components/ui/vehicles/FuelSystemFields";
 import { MakeField } from "@/components/ui/vehicles/MakeField";
 import { VEHICLE_TYPE_ICONS } from "@/components/ui/vehicles/VehicleLogo";
 import { useCommand } from "@/hooks/useCommand";
+import { useFormValues } from "@/hooks/useFormValues";
 import { useLocalization } from "@/hooks/useLocalization";
 import { useVehicleSnapshot, type VehicleSnapshot } from "@/hooks/useVehicles";
 import {
@@ -74,9 +75,7 @@ function VehicleForm({ title, snapshot }: { title: string; snapshot: VehicleSnap
       ),
   });
   const { control } = form;
-  const [type, make, isArchived] = useWatch({ control, name: ["type", "make", "isArchived"] });
-  const updateValues = (changes: Partial<VehicleFormValues>) =>
-    form.setValues(changes, { shouldDirty: true });
+  const [{ type, make, isArchived }, updateValues] = useFormValues(form);
 
   async function submitVehicle(input: VehicleInput) {
     await storeVehicle({ ...input, id: stored?.id });

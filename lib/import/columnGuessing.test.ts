@@ -94,3 +94,11 @@ test("lists the columns that it leaves out", async () => {
   ]);
   expect(plan.problems).toEqual([{ line: null, cause: "unusedColumns", value: "Weather" }]);
 });
+
+test.each(["Cost type", "Cost category", "Cost title"])(
+  "%p is not taken for the cost",
+  async (heading) => {
+    const { expenses } = await importCsv([`Date,${heading},Paid`, "2026-03-14,Insurance,320.50"]);
+    expect(expenses).toMatchObject([{ category: "insurance", costMilli: 320_500 }]);
+  },
+);

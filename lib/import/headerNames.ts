@@ -61,6 +61,11 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
       `^(total )?${VOLUME}( total)?$|volum|quantit|\\bqty|menge|cantidad|ilosc|fuel ?consumed|объем|количество|給油量|加油量`,
     ),
   ],
+  [
+    "type",
+    /^(services?|work|category|kategorie|categori[ae]|kostenart)$|(service|expense|cost) ?(type|category)|type of/,
+  ],
+  ["title", /^((cost ?)?title|titel|bezeichnung)$/],
   ["total", /^total( ?(cost|price|paid|amount|spent))?$/],
   ["vagueCost", /^((fuel|gas) )?cost$/],
   [
@@ -97,12 +102,8 @@ const HEADER_RULES: KeywordRules<HeaderMeaning> = [
     "notes",
     /note|comment|remark|memo|bemerkung|notiz|kommentar|\bnotas?\b|observa|opmerking|uwagi|примечани|заметк|коммент/,
   ],
-  [
-    "type",
-    /^(services?|work|category|kategorie|categori[ae]|kostenart)$|(service|expense|cost) ?type|type of/,
-  ],
   ["vagueType", /^(type|typ|art|tipo|kind|(record|entry) ?type|f per p|fill( ?up)?)$/],
-  ["title", /^(title|titel|bezeichnung)$/],
+
   ["description", /descri|beschreibung|^(details?|item)$/],
 ];
 

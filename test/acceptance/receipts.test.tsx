@@ -152,6 +152,23 @@ test("the draft and its photo return after the app is killed behind the camera",
   expect(screen.getByRole("button", { name: "View photo 1" })).toBeOnTheScreen();
 });
 
+test("a service and its invoice return too", async () => {
+  const context = await openFuelForm();
+  const { uri } = await createPickedPhoto(context);
+  Object.assign(context.photoPicker, {
+    pickPhoto: waitForever,
+    takePendingPhotoUri: async () => uri,
+  });
+  for (const name of ["Close", "Service", "Log service", "Add a part"]) await pressControl(name);
+  await fillFields({ "Part 1": "Oil filter" });
+  for (const name of ["Add a photo", "Take a photo"]) await pressControl(name);
+
+  await restartApp(context);
+
+  expect(await screen.findByLabelText("Part 1")).toHaveDisplayValue("Oil filter");
+  expect(screen.getByRole("button", { name: "View photo 1" })).toBeOnTheScreen();
+});
+
 test("closing a restored draft asks before discarding it", async () => {
   const context = await openFuelForm();
   context.photoPicker.pickPhoto = waitForever;

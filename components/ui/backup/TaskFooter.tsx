@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import {
   Card,
-  Notice,
+  FailureNotice,
   ProgressBar,
   Row,
   ScreenFooter,
@@ -31,14 +31,7 @@ export function TaskFooter({
   const { translate, formatter } = useLocalization();
   return (
     <ScreenFooter>
-      {failureCause !== null && (
-        <Notice
-          tone="danger"
-          icon="alert-circle-outline"
-          title={failureTitle}
-          message={failureCause}
-        />
-      )}
+      <FailureNotice title={failureTitle} cause={failureCause} />
       {progress === null ? (
         children
       ) : (

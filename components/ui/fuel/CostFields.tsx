@@ -1,5 +1,3 @@
-import { useWatch } from "react-hook-form";
-
 import { FormTextField, Notice, Row } from "@/components/ui/primitives";
 import type { FuelFormState } from "@/hooks/useFuelForm";
 import { useLocalization } from "@/hooks/useLocalization";
@@ -8,14 +6,10 @@ import { exceedsCapacity } from "@/lib/fuel/plausibility";
 
 /** Amount, price and total, of which any two give the third. */
 export function CostFields({ state }: { state: FuelFormState }) {
-  const { form, tank, scannedFields, editCostField } = state;
-  const { translate, formatter, codecs } = useLocalization();
+  const { form, values, amount, tank, scannedFields, editCostField } = state;
+  const { translate, formatter } = useLocalization();
   const { control } = form;
-  const [amountText, [, , calculatedField]] = useWatch({
-    control,
-    name: ["amount", "costFieldOrder"],
-  });
-  const amount = codecs.getAmountCodec(tank.amountUnit).parseText(amountText);
+  const [, , calculatedField] = values.costFieldOrder;
   const amountUnitLabel = formatter.getAmountUnitLabel(tank.amountUnit);
 
   function getStatusProps(name: CostField) {

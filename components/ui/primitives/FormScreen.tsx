@@ -4,9 +4,11 @@ import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-f
 
 import { useInlineAction } from "@/hooks/useAction";
 import { useDialog } from "@/hooks/useDialog";
+import { type AttachPhoto, DraftGuardContext, useFormDraft } from "@/hooks/useFormDraft";
 import { useLocalization } from "@/hooks/useLocalization";
 
 import { Button } from "./Button";
+import { FailureNotice } from "./FailureNotice";
 import { showSuccessToast } from "./feedback";
 import { IconButton } from "./IconButton";
 import { Notice } from "./Notice";
@@ -32,6 +34,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   onSubmit: (output: Output) => Promise<string | null>;
   /** Set when the form edits an existing record. */
   deletion?: Deletion | null;
+  /** Set on a form with photos, for a photo that the camera took while the app was killed. */
+  attachPhoto?: AttachPhoto<Values>;
   children: ReactNode;
 }
 
@@ -46,6 +50,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitDetail,
   onSubmit,
   deletion,
+  attachPhoto,
   children,
 }: FormScreenProps<Values, Output>) {
   const navigation = useNavigation();
@@ -53,6 +58,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { requestConfirmation } = useDialog();
   const { runAction, failureCause } = useInlineAction();
   const { isDirty, errors } = useFormState({ control: form.control });
+  const { runWithDraft, isRestored } = useFormDraft(form, attachPhoto);
   const isFinishedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -113,16 +119,19 @@ export function FormScreen<Values extends FieldValues, Output>({
         )
       }
     >
-      <ScrollContent>{children}</ScrollContent>
-      <ScreenFooter>
-        {failureCause !== null && (
+      <ScrollContent>
+        {isRestored && (
           <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title={translate("common.errors.save")}
-            message={failureCause}
+            tone="info"
+            icon="restore"
+            title={translate("common.restored.title")}
+            message={translate("common.restored.message")}
           />
         )}
+        <DraftGuardContext value={runWithDraft}>{children}</DraftGuardContext>
+      </ScrollContent>
+      <ScreenFooter>
+        <FailureNotice title={translate("common.errors.save")} cause={failureCause} />
         <Button
           label={submitLabel}
           detail={

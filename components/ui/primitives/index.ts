@@ -7,7 +7,7 @@ export { ChipSelect } from "./ChipSelect";
 export { DateChip, DateField } from "./DateField";
 export { DetailList } from "./DetailList";
 export { EmptyState } from "./EmptyState";
-export { ErrorState } from "./ErrorState";
+export { FailureNotice } from "./FailureNotice";
 export { playHaptic, showSuccessToast } from "./feedback";
 export { FormScreen } from "./FormScreen";
 export { FormTextField } from "./FormTextField";

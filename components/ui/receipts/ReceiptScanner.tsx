@@ -64,11 +64,10 @@ export function ReceiptScanner({ state }: { state: FuelFormState }) {
       case "timedOut":
       case "failed":
       case "unitMismatch":
-      case "restored":
         return (
           <Notice
-            tone={scan.status === "restored" ? "info" : "warning"}
-            icon={scan.status === "restored" ? "restore" : "alert-outline"}
+            tone="warning"
+            icon="alert-outline"
             title={translate(`receipts.notices.${scan.status}.title`)}
             message={translate(`receipts.notices.${scan.status}.message`)}
             onDismiss={resetScan}

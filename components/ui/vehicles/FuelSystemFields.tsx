@@ -1,4 +1,4 @@
-import { type UseFormReturn, useWatch } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 
 import {
   ChipSelect,
@@ -7,6 +7,7 @@ import {
   Section,
   SegmentedControl,
 } from "@/components/ui/primitives";
+import { useFormValues } from "@/hooks/useFormValues";
 import { useLocalization } from "@/hooks/useLocalization";
 import {
   type DispensedFuel,
@@ -26,10 +27,7 @@ export function FuelSystemFields({
 }) {
   const { translate, formatter } = useLocalization();
   const { control } = form;
-  const [fuelType, secondFuelType, cngUnit] = useWatch({
-    control,
-    name: ["fuelType", "secondFuelType", "cngUnit"],
-  });
+  const [{ fuelType, secondFuelType, cngUnit }, updateValues] = useFormValues(form);
 
   const toOption = <Fuel extends FuelType>(fuel: Fuel) => ({
     value: fuel,
@@ -37,7 +35,7 @@ export function FuelSystemFields({
   });
 
   function changeFuels(mainFuel: FuelType, secondFuel: DispensedFuel | null) {
-    form.setValues(selectFuels(mainFuel, secondFuel), { shouldDirty: true });
+    updateValues(selectFuels(mainFuel, secondFuel));
   }
 
   function renderCapacityField(name: "tankCapacity" | "secondTankCapacity", fuel: FuelType) {
@@ -87,7 +85,7 @@ export function FuelSystemFields({
               label: translate(`units.name.${unit}`),
             }))}
             value={cngUnit}
-            onChange={(unit) => form.setValue("cngUnit", unit, { shouldDirty: true })}
+            onChange={(unit) => updateValues({ cngUnit: unit })}
           />
         </Section>
       )}

@@ -1,17 +1,17 @@
-import type { FuelFormValues } from "@/lib/fuel/fuelForm";
+import type { PhotoInput } from "@/lib/photos/photoInput";
 import type { Services } from "@/services/services";
 
 import { PHOTO_DIRECTORY } from "./photos";
 
-const STORAGE_KEY = "fuelDraft";
+const STORAGE_KEY = "formDraft";
 
-export interface FuelDraft {
-  /** The entry being edited. Null for a new one. */
-  entryId: string | null;
-  values: FuelFormValues;
+interface FormDraft {
+  routeName: string;
+  params: object | undefined;
+  values: object;
 }
 
-interface StoredFuelDraft extends FuelDraft {
+interface StoredFormDraft extends FormDraft {
   /** Another version's form may have other fields. */
   appVersion: string;
 }
@@ -22,12 +22,12 @@ type DraftContext = Pick<
 >;
 
 /** Keeps `draft` in storage while `task` runs, in case Android kills the app in the meantime. */
-export async function runWithFuelDraft<Result>(
+export async function runWithFormDraft<Result>(
   { keyValueStore, appVersion }: DraftContext,
-  draft: FuelDraft,
+  draft: FormDraft,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const storedDraft: StoredFuelDraft = { ...draft, appVersion };
+  const storedDraft: StoredFormDraft = { ...draft, appVersion };
   await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(storedDraft));
   try {
     return await task();
@@ -46,13 +46,15 @@ async function recoverPhotoUri({ photoPicker, fileStore, generateId }: DraftCont
 }
 
 /** Removes and returns the draft of a killed process, with the photo that the camera took for it. */
-export async function takeFuelDraft(context: DraftContext): Promise<FuelDraft | null> {
+export async function takeFormDraft(
+  context: DraftContext,
+): Promise<(FormDraft & { photo: PhotoInput | null }) | null> {
   const json = await context.keyValueStore.getItem(STORAGE_KEY);
   if (json === null) return null;
   await context.keyValueStore.removeItem(STORAGE_KEY);
-  const { entryId, values, appVersion }: StoredFuelDraft = JSON.parse(json);
+  const { appVersion, ...draft }: StoredFormDraft = JSON.parse(json);
   if (appVersion !== context.appVersion) return null;
 
   const uri = await recoverPhotoUri(context).catch(context.logError);
-  return { entryId, values: uri ? { ...values, receipt: { kind: "picked", uri } } : values };
+  return { ...draft, photo: uri ? { kind: "picked", uri } : null };
 }
