@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { sql } from "drizzle-orm";
 
 import { loadSettings } from "@/commands/settings";
 import { createTestContext } from "@/test/context";
@@ -26,6 +27,18 @@ test("after a failed start-up, retrying opens the existing records", async () =>
   await pressControl("Try again");
 
   expect(screen.getByText("Blue Hatch")).toBeOnTheScreen();
+});
+
+test("a screen whose query fails shows the cause and recovers on retry", async () => {
+  await renderApp(context);
+  context.database.run(sql`alter table parts rename to missing`);
+  await pressControl(/Blue Hatch/);
+  expect(screen.getByText(/no such table: parts/)).toBeOnTheScreen();
+
+  context.database.run(sql`alter table missing rename to parts`);
+  await pressControl("Try again");
+
+  expect(screen.getByText("12.5 km/L")).toBeOnTheScreen();
 });
 
 test("changing units converts the figures in the garage", async () => {

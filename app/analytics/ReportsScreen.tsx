@@ -94,22 +94,6 @@ export function ReportsScreen({
           </ChipRow>
         </Section>
         <Section title={translate("reports.summary")}>
-          {itemCount === 0 && (
-            <Notice
-              tone="info"
-              icon="calendar-remove-outline"
-              message={translate(`reports.types.${type}.empty`)}
-            />
-          )}
-          {isTooLong && (
-            <Notice
-              tone="warning"
-              icon="file-alert-outline"
-              message={translate("reports.tooLong", {
-                limit: formatter.formatNumber(MAX_REPORT_ITEM_COUNT),
-              })}
-            />
-          )}
           <QueryView query={query}>
             {({ counts, costs }) => (
               <DetailList
@@ -147,6 +131,22 @@ export function ReportsScreen({
         />
       </ScrollContent>
       <ScreenFooter>
+        {itemCount === 0 && (
+          <Notice
+            tone="info"
+            icon="calendar-remove-outline"
+            message={translate(`reports.types.${type}.empty`)}
+          />
+        )}
+        {isTooLong && (
+          <Notice
+            tone="warning"
+            icon="file-alert-outline"
+            message={translate("reports.tooLong", {
+              limit: formatter.formatNumber(MAX_REPORT_ITEM_COUNT),
+            })}
+          />
+        )}
         <FailureNotice title={translate("reports.failed")} cause={failureCause} />
         <Button
           icon="share-variant-outline"

@@ -61,8 +61,8 @@ export function RestoreScreen() {
           })}
           message={translate("backup.restore.intact")}
         />
-        <CountComparison preview={preview} />
         <Notice tone="warning" icon="alert-outline" message={translate("backup.restore.warning")} />
+        <CountComparison preview={preview} />
       </ScrollContent>
       <ScreenFooter>
         <Button

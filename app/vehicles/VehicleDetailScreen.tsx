@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { DocumentsTab } from "@/app/documents/DocumentsTab";
 import { FuelTab } from "@/app/fuel/FuelTab";
@@ -17,6 +17,7 @@ import { UpcomingReminders } from "@/components/ui/reminders/UpcomingReminders";
 import { VehicleHero } from "@/components/ui/vehicles/VehicleHero";
 import type { VehicleSummary } from "@/db/vehicleSummary";
 import { useLocalization } from "@/hooks/useLocalization";
+import { ScrollOffsetContext } from "@/hooks/useSharedScrollOffset";
 import { useVehicleSummary } from "@/hooks/useVehicles";
 
 const TAB_NAMES = ["fuel", "service", "trips", "documents"] as const;
@@ -34,6 +35,7 @@ function VehicleDetail({ summary }: { summary: VehicleSummary }) {
   const navigation = useNavigation();
   const { translate } = useLocalization();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>("fuel");
+  const scrollOffsetRef = useRef(0);
   const { vehicle } = summary;
   const params = { vehicleId: vehicle.id };
   const Tab = TABS[tabName];
@@ -79,7 +81,9 @@ function VehicleDetail({ summary }: { summary: VehicleSummary }) {
         />
       }
     >
-      <Tab summary={summary} header={header} />
+      <ScrollOffsetContext value={scrollOffsetRef}>
+        <Tab summary={summary} header={header} />
+      </ScrollOffsetContext>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { test } from "../fixtures";
+import { expect, test } from "../fixtures";
 
 test("reminders", async ({ app }) => {
   await app.openApp();
@@ -67,4 +67,18 @@ test("a new vehicle's empty states", async ({ app }) => {
   await app.captureState("reminders-empty");
   for (const name of ["Back", /^Commuter/, "Service"]) await app.pressControl(name);
   await app.captureState("vehicle-service-empty");
+});
+
+test("switching a vehicle's tab keeps the scroll position", async ({ app }) => {
+  await app.openApp();
+  await app.pressControl(/^Blue Hatch/);
+  await app.expectText(/ L · €/);
+  const serviceTab = app.findControl("Service").last();
+  await serviceTab.evaluate((tab) => tab.scrollIntoView());
+  const expectedBox = await serviceTab.boundingBox();
+
+  await serviceTab.click({ delay: 200 });
+
+  await app.expectText("All types");
+  await expect.poll(() => serviceTab.boundingBox()).toEqual(expectedBox);
 });

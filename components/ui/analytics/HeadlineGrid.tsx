@@ -1,10 +1,13 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Card, Column, Icon, Row, Text } from "@/components/ui/primitives";
 import type { ColorRole } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
 import type { Headline } from "@/lib/analytics/headlines";
 import { MIN_NOTABLE_CHANGE } from "@/lib/units/efficiency";
+
+/** What two heading-sized values need to stay side by side. */
+const WINDOW_WIDTH_PER_CHARACTER = 28;
 
 const VERDICT_COLORS = {
   better: "onBrandContainer",
@@ -46,6 +49,10 @@ function Change({ change, isLowerBetter }: { change: number; isLowerBetter: bool
 
 /** The period's main figures, each with its change from the previous period. */
 export function HeadlineGrid({ headlines, footnote }: { headlines: Headline[]; footnote: string }) {
+  const { width } = useWindowDimensions();
+  const hasLongValue = headlines.some(
+    ({ value }) => value.length * WINDOW_WIDTH_PER_CHARACTER > width,
+  );
   return (
     <Card variant="filled">
       <Row wraps gap="md" align="flex-start">
@@ -54,7 +61,7 @@ export function HeadlineGrid({ headlines, footnote }: { headlines: Headline[]; f
             <Text variant="caption" color="onSurfaceVariant">
               {label}
             </Text>
-            <Text variant="heading">{value}</Text>
+            <Text variant={hasLongValue ? "value" : "heading"}>{value}</Text>
             {change !== null && <Change change={change} isLowerBetter={isLowerBetter} />}
           </Column>
         ))}
@@ -66,4 +73,4 @@ export function HeadlineGrid({ headlines, footnote }: { headlines: Headline[]; f
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: "45%" } });
+const styles = StyleSheet.create({ cell: { minWidth: "46%" } });

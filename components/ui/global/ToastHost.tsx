@@ -19,8 +19,8 @@ export function ToastHost() {
       offset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
       visibleToasts={1}
       icons={{
-        success: <Icon name="check-circle" color="brand" />,
-        error: <Icon name="alert-circle" color="danger" />,
+        success: <Icon name="check-circle" color="screenBackground" />,
+        error: <Icon name="alert-circle" color="screenBackground" />,
       }}
       toastOptions={{
         style: styles.toast,
@@ -33,12 +33,10 @@ export function ToastHost() {
 
 const useStyles = defineStyles(({ colors }) => ({
   toast: {
-    borderWidth: 1,
-    borderColor: colors.outline,
     borderRadius: radii.card,
-    backgroundColor: colors.cardBackground,
+    backgroundColor: colors.onSurface,
     boxShadow: shadows.floating,
   },
-  title: { ...typography.label, fontWeight: "normal", color: colors.onSurface },
-  description: { ...typography.body, color: colors.onSurfaceVariant },
+  title: { ...typography.label, fontWeight: "normal", color: colors.screenBackground },
+  description: { ...typography.body, color: colors.screenBackground },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { IconName } from "@/constants/icons";
 import { radii, spacing, type Tone, tones } from "@/constants/theme";
@@ -8,6 +8,9 @@ import { defineStyles, useTheme } from "@/hooks/useTheme";
 import { Icon } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
+
+/** In a lower window, the large illustration would push the buttons out of view. */
+const MIN_LARGE_WINDOW_HEIGHT = 740;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -32,14 +35,21 @@ export function EmptyState({
   const styles = useStyles();
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
-  const isScreen = size === "screen";
+  const { height, fontScale } = useWindowDimensions();
+  const isLarge = size === "screen" && height / fontScale >= MIN_LARGE_WINDOW_HEIGHT;
   return (
-    <Column gap={isScreen ? "xl" : "md"} justify="center" style={styles.container}>
-      <View style={[styles.halo, styles[size], { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={isScreen ? 84 : 34} color={foreground} />
+    <Column gap={isLarge ? "xl" : "md"} justify="center" style={styles.container}>
+      <View
+        style={[
+          styles.halo,
+          isLarge ? styles.screen : styles.section,
+          { backgroundColor: colors[background] },
+        ]}
+      >
+        <Icon name={icon} size={isLarge ? 84 : 34} color={foreground} />
       </View>
-      <Column gap={isScreen ? "sm" : "xs"} style={styles.text}>
-        <Text role="heading" variant={isScreen ? "title" : "heading"} align="center">
+      <Column gap={isLarge ? "sm" : "xs"} style={styles.text}>
+        <Text role="heading" variant={isLarge ? "title" : "heading"} align="center">
           {title}
         </Text>
         <Text color="onSurfaceVariant" align="center">

@@ -4,6 +4,7 @@ import { type ScrollViewProps, StyleSheet, useWindowDimensions } from "react-nat
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { spacing } from "@/constants/theme";
+import { useSharedScrollOffset } from "@/hooks/useSharedScrollOffset";
 
 import { Column } from "./Layout";
 import { useContentPadding } from "./Screen";
@@ -43,6 +44,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   return (
     <FlashList
+      {...useSharedScrollOffset<Item>()}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

@@ -105,7 +105,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
 const useStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
   header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: touchTargets.default },
+  side: { flexGrow: 1, minWidth: touchTargets.default },
   content: { flexGrow: 1 },
   footer: {
     paddingHorizontal: spacing.lg,

@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { toast } from "sonner-native";
 
 import { durationsMs, radii, spacing } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
@@ -55,7 +56,9 @@ export function Sheet({ title, onClose, isTall = false, children }: SheetProps) 
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    // Either would cover the sheet's buttons.
     Keyboard.dismiss();
+    toast.dismiss();
     sheetRef.current?.present();
   }, []);
 

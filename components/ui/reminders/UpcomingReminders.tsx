@@ -28,8 +28,8 @@ function SuggestionRow({ vehicle }: { vehicle: Vehicle }) {
 
   async function acceptSuggestions() {
     await addReminders(vehicle.id);
-    showSuccessToast(translate("reminders.suggested.added", { count: labels.length }));
     await offerNotifications();
+    showSuccessToast(translate("reminders.suggested.added", { count: labels.length }));
   }
 
   return (

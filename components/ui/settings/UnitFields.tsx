@@ -67,7 +67,13 @@ function CurrencyField() {
       {isOpen && (
         <OptionSheet
           label={label}
-          options={CURRENCIES.map(({ code, name }) => ({ value: code, label: name, detail: code }))}
+          options={CURRENCIES.map(({ code, name }) => ({
+            value: code,
+            label: name,
+            detail: code,
+          })).sort(
+            (first, second) => Number(second.value === currency) - Number(first.value === currency),
+          )}
           value={currency}
           onChange={(code) => updateSettings({ currency: code })}
           onClose={() => setIsOpen(false)}
