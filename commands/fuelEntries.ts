@@ -34,7 +34,7 @@ export async function saveFuelEntry(
   await writeWithPhotos(
     context,
     { photos: [receipt], previousPaths: [previous?.receiptPath] },
-    ([receiptPath]) => {
+    ([receiptPath = null]) => {
       admitReading(database, entry);
       // An edit can move the entry to another date or tank, so both positions are refreshed.
       if (previous) removeFuelEntry(database, previous);

@@ -11,14 +11,9 @@ import { resolvePreviousPeriod } from "@/lib/dates/periodChoice";
 import { createTestContext } from "@/test/context";
 import { addExpense, addFillUp, addFillUps, addService, addVehicle } from "@/test/records";
 
-import {
-  getFirstRecordedMonth,
-  getTotals,
-  listFleetFigures,
-  listFuelPoints,
-  listScopeMonths,
-} from "./analytics";
+import { getFirstRecordedMonth, getTotals, listFleetFigures, listScopeMonths } from "./analytics";
 import { listEfficiencyDrops } from "./efficiencyDrop";
+import { listFuelPoints } from "./fuelPoints";
 
 const TODAY = "2027-01-08";
 const EVERYTHING = { vehicleId: null, period: ALL_TIME };
@@ -154,6 +149,19 @@ test("a partial fill-up has no efficiency point", async () => {
       context.settings,
     ),
   ).toMatchObject([{ value: 15 }]);
+});
+
+test("CNG in kilograms and in cubic metres get separate points", async () => {
+  for (const cngUnit of ["kg", "m3"]) {
+    await addFillUp(context, await addVehicle(context, { fuelType: "cng", cngUnit }), {
+      fuelType: "cng",
+      odometerKm: 10_000,
+    });
+  }
+  expect(listFuelPoints(context.database, EVERYTHING)).toMatchObject([
+    { amountUnit: "kg", amount: 40 },
+    { amountUnit: "m3", amount: 40 },
+  ]);
 });
 
 test("a long history is summed into 16 points", async () => {

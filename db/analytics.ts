@@ -1,57 +1,31 @@
 import { sql } from "drizzle-orm";
 
-import {
-  type FuelEfficiency,
-  type FuelPoint,
-  mergeEfficiencies,
-  type Totals,
-} from "@/lib/analytics/analytics";
+import { type FuelEfficiency, mergeEfficiencies, type Totals } from "@/lib/analytics/analytics";
 import type { VehicleFigures } from "@/lib/analytics/ranking";
 import { type MonthlyCosts, sumAllCosts } from "@/lib/costs/costs";
 import { getMonthPart, type LocalDate, type LocalMonth } from "@/lib/dates/localDate";
 import { ALL_TIME, getMonthSpan, type Period } from "@/lib/dates/period";
-import { findTank, getAmountUnit, getTank, type Tank } from "@/lib/fuel/fuelTypes";
-import type { CngUnit } from "@/lib/units/units";
+import { getTank, listTanks } from "@/lib/fuel/fuelTypes";
 
 import { getCosts, listMonthlyCosts, sumCosts } from "./costs";
 import type { Database } from "./database";
-import { toAverageEfficiency } from "./efficiency";
-import { matchScope, matchVehicle, type Scope } from "./filters";
+import { findAverageEfficiency } from "./efficiency";
+import { matchVehicle, type Scope } from "./filters";
 import { getDistanceKm, READING_TABLES, selectDistanceKm } from "./odometer";
-import { fuelEntries } from "./schema/fuel";
 import { type Vehicle, vehicles } from "./schema/vehicles";
 import { listVehicles } from "./vehicles";
 
-/** Up to this many fill-ups of one vehicle each get their own point. More are summed into buckets. */
-const MAX_POINT_COUNT = 24;
-/** Across vehicles buckets are longer, so that each holds a similar mix of them. */
-const BUCKET_COUNTS = { oneVehicle: 16, allVehicles: 6 };
-
-/** The average of every tank that has fill-ups in `scope`. */
+/** The average of every tank that has one in `scope`. */
 function listTankEfficiencies(
   database: Database,
-  scope: Scope,
+  { vehicleId, period }: Scope,
 ): (FuelEfficiency & { vehicleId: string })[] {
-  const vehiclesById = new Map(
-    listVehicles(database, scope.vehicleId).map((vehicle) => [vehicle.id, vehicle]),
+  return listVehicles(database, vehicleId).flatMap((vehicle) =>
+    listTanks(vehicle).flatMap((vehicleTank) => {
+      const efficiency = findAverageEfficiency(database, vehicle.id, vehicleTank, period);
+      return efficiency ? { ...efficiency, vehicleId: vehicle.id, tank: vehicleTank.tank } : [];
+    }),
   );
-  const rows = database.all<{
-    vehicleId: string;
-    tank: Tank;
-    distanceKm: number;
-    amount: number;
-  }>(sql`
-    select vehicle_id as vehicleId, tank, total(interval_km) as distanceKm, total(interval_amount) as amount
-    from ${fuelEntries} where ${matchScope(fuelEntries, scope)} group by vehicle_id, tank
-  `);
-  return rows.flatMap(({ vehicleId, tank, ...sums }) => {
-    const vehicle = vehiclesById.get(vehicleId);
-    const vehicleTank = vehicle && findTank(vehicle, tank);
-    const efficiency =
-      vehicleTank &&
-      toAverageEfficiency(database, { vehicleId, vehicleTank, period: scope.period }, sums);
-    return efficiency ? { ...efficiency, vehicleId, tank } : [];
-  });
 }
 
 export function getTotals(database: Database, scope: Scope): Totals {
@@ -60,36 +34,6 @@ export function getTotals(database: Database, scope: Scope): Totals {
     distanceKm: getDistanceKm(database, scope),
     efficiencies: mergeEfficiencies(listTankEfficiencies(database, scope)),
   };
-}
-
-/** The fill-ups in `scope` as a readable number of points per fuel, oldest first. */
-export function listFuelPoints(database: Database, scope: Scope): FuelPoint[] {
-  const inScope = sql`from ${fuelEntries} where ${matchScope(fuelEntries, scope)}`;
-  const { entryCount, firstDay, lastDay } = database.get<{
-    entryCount: number;
-    firstDay: number;
-    lastDay: number;
-  }>(
-    sql`select count(*) as entryCount, julianday(min(date)) as firstDay, julianday(max(date)) as lastDay ${inScope}`,
-  );
-  const isOneVehicle = scope.vehicleId !== null;
-  const daysPerBucket =
-    (lastDay - firstDay + 1) / BUCKET_COUNTS[isOneVehicle ? "oneVehicle" : "allVehicles"];
-  const bucket =
-    isOneVehicle && entryCount <= MAX_POINT_COUNT
-      ? sql`date, odometer_km`
-      : sql`cast((julianday(date) - ${firstDay}) / ${daysPerBucket} as integer)`;
-
-  const rows = database.all<Omit<FuelPoint, "amountUnit"> & { cngUnit: CngUnit }>(sql`
-    select tank, iif(tank = 'cng', (select cng_unit from vehicles where id = vehicle_id), 'kg') as cngUnit,
-      min(date) as firstDate, max(date) as lastDate, total(amount) as amount, total(total_milli) as totalMilli,
-      total(interval_km) as intervalKm, total(interval_amount) as intervalAmount
-    ${inScope} group by ${bucket}, tank, cngUnit order by firstDate
-  `);
-  return rows.map(({ cngUnit, ...point }) => ({
-    ...point,
-    amountUnit: getAmountUnit(point.tank, cngUnit),
-  }));
 }
 
 /** The months from the first record to the last, extended to include `today`. */

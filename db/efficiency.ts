@@ -1,12 +1,11 @@
-import { and, eq, gte, isNotNull, or, sql } from "drizzle-orm";
+import { and, count, eq, gte, isNotNull, lt, or, sql } from "drizzle-orm";
 
 import { ALL_TIME, type Period } from "@/lib/dates/period";
 import { estimateConsumption } from "@/lib/fuel/estimate";
 import type { VehicleTank } from "@/lib/fuel/fuelTypes";
-import type { Interval } from "@/lib/fuel/intervals";
 import type { Efficiency } from "@/lib/units/efficiency";
 
-import type { Database } from "./database";
+import { cacheQuery, type Database } from "./database";
 import { matchScope, selectTotal } from "./filters";
 import { type Chain, matchChain, NEWEST_FIRST, OLDEST_FIRST } from "./fuelChain";
 import { countRows } from "./rows";
@@ -44,20 +43,23 @@ export function findEstimatedEfficiency(
   return estimate && { ...estimate, amountUnit: vehicleTank.amountUnit, isEstimate: true };
 }
 
-/** Turns the `sums` of a tank's closed intervals into its average. Without any, it estimates. */
-export function toAverageEfficiency(
-  database: Database,
-  {
-    vehicleId,
-    vehicleTank,
-    period,
-  }: { vehicleId: string; vehicleTank: VehicleTank; period: Period },
-  sums: Interval | undefined,
-): Efficiency | null {
-  return sums && sums.distanceKm > 0
-    ? { ...sums, amountUnit: vehicleTank.amountUnit, isEstimate: false }
-    : findEstimatedEfficiency(database, vehicleId, vehicleTank, period);
-}
+const getSumsQuery = cacheQuery((database) =>
+  database
+    .select({
+      entryCount: count(),
+      distanceKm: selectTotal(fuelEntries.intervalKm),
+      amount: selectTotal(fuelEntries.intervalAmount),
+    })
+    .from(fuelEntries)
+    .where(
+      and(
+        matchChain({ vehicleId: sql.placeholder("vehicleId"), tank: sql.placeholder("tank") }),
+        gte(fuelEntries.date, sql.placeholder("start")),
+        lt(fuelEntries.date, sql.placeholder("end")),
+      ),
+    )
+    .prepare(),
+);
 
 /** Total distance over total amount of the intervals closed in `period`; with none, the estimate. */
 export function findAverageEfficiency(
@@ -66,15 +68,13 @@ export function findAverageEfficiency(
   vehicleTank: VehicleTank,
   period: Period = ALL_TIME,
 ): Efficiency | null {
-  const totals = database
-    .select({
-      distanceKm: selectTotal(fuelEntries.intervalKm),
-      amount: selectTotal(fuelEntries.intervalAmount),
-    })
-    .from(fuelEntries)
-    .where(matchTankInPeriod(vehicleId, vehicleTank, period))
-    .get();
-  return toAverageEfficiency(database, { vehicleId, vehicleTank, period }, totals);
+  const { tank, amountUnit } = vehicleTank;
+  const sums = getSumsQuery(database).get({ vehicleId, tank, ...period });
+  if (!sums?.entryCount) return null;
+  const { distanceKm, amount } = sums;
+  return distanceKm > 0
+    ? { distanceKm, amount, amountUnit, isEstimate: false }
+    : findEstimatedEfficiency(database, vehicleId, vehicleTank, period);
 }
 
 /** The median kilometres per stored unit over the closed intervals of `chain`. */

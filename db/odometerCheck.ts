@@ -6,9 +6,10 @@ import {
   type OdometerConflict,
   OdometerConflictError,
   type Reading,
+  type ReadingSource,
 } from "@/lib/odometer/readings";
 
-import type { Database } from "./database";
+import { cacheQuery, type Database } from "./database";
 import { READING_TABLES } from "./odometer";
 import { HAS_USABLE_READING } from "./schema/columns";
 import { fuelEntries } from "./schema/fuel";
@@ -29,6 +30,51 @@ export interface ReadingCandidate extends ReadingPosition {
   tank?: Tank;
 }
 
+const { placeholder } = sql;
+
+function prepareAdjacentQuery(
+  database: Database,
+  comparison: "<" | ">",
+  direction: "asc" | "desc",
+) {
+  const lookups = READING_TABLES.map(
+    ({ source, table, hasTime }) => sql`select * from (
+      select ${source} as source, date, odometer_km from ${table}
+      where vehicle_id = ${placeholder("vehicleId")} and id <> ${placeholder("id")} and ${HAS_USABLE_READING}
+        and date ${sql.raw(comparison)} ${placeholder(hasTime ? "timeBoundary" : "dayBoundary")}
+      order by ${sql.raw(`date ${direction}, odometer_km ${direction}`)} limit 1
+    )`,
+  );
+  return database
+    .select({
+      source: sql<ReadingSource>`source`,
+      date: sql<string>`date`,
+      odometerKm: sql<number>`odometer_km`,
+    })
+    .from(sql`(${sql.join(lookups, sql` union all `)})`)
+    .orderBy(sql.raw(`odometer_km ${direction}, date ${direction}`))
+    .limit(1)
+    .prepare();
+}
+
+const getQueries = cacheQuery((database) => ({
+  previous: prepareAdjacentQuery(database, "<", "desc"),
+  next: prepareAdjacentQuery(database, ">", "asc"),
+  duplicate: database
+    .select({ date: fuelEntries.date })
+    .from(fuelEntries)
+    .where(
+      and(
+        eq(fuelEntries.vehicleId, placeholder("vehicleId")),
+        eq(fuelEntries.tank, placeholder("tank")),
+        eq(fuelEntries.odometerKm, placeholder("odometerKm")),
+        eq(fuelEntries.needsReview, false),
+        ne(fuelEntries.id, placeholder("id")),
+      ),
+    )
+    .prepare(),
+}));
+
 /**
  * The nearest reading before or after `position`.
  * Two readings of one day are ordered only when both have a time.
@@ -40,21 +86,8 @@ export function findAdjacentReading(
 ): Reading | null {
   const day = getDatePart(date);
   const dayBoundary = side === "previous" ? day : `${day}T24`;
-  const comparison = sql.raw(side === "previous" ? "<" : ">");
-  const direction = sql.raw(side === "previous" ? "desc" : "asc");
-
-  const lookups = READING_TABLES.map(
-    ({ source, table, hasTime }) => sql`select * from (
-      select ${source} as source, date, odometer_km as odometerKm from ${table}
-      where vehicle_id = ${vehicleId} and id <> ${id} and ${HAS_USABLE_READING}
-        and date ${comparison} ${hasTime && date !== day ? date : dayBoundary}
-      order by date ${direction}, odometer_km ${direction} limit 1
-    )`,
-  );
-  const [reading] = database.all<Reading>(
-    sql`${sql.join(lookups, sql` union all `)} order by odometerKm ${direction}, date ${direction} limit 1`,
-  );
-  return reading ?? null;
+  const timeBoundary = date === day ? dayBoundary : date;
+  return getQueries(database)[side].get({ id, vehicleId, dayBoundary, timeBoundary }) ?? null;
 }
 
 /** The last reading up to the end of `date`; with none, the starting odometer. */
@@ -69,19 +102,7 @@ function findDuplicateFillUp(
   { id = "", vehicleId, tank, odometerKm }: ReadingCandidate,
 ): Reading | null {
   if (tank === undefined || tank === "electric") return null;
-  const row = database
-    .select({ date: fuelEntries.date })
-    .from(fuelEntries)
-    .where(
-      and(
-        eq(fuelEntries.vehicleId, vehicleId),
-        eq(fuelEntries.tank, tank),
-        eq(fuelEntries.odometerKm, odometerKm),
-        eq(fuelEntries.needsReview, false),
-        ne(fuelEntries.id, id),
-      ),
-    )
-    .get();
+  const row = getQueries(database).duplicate.get({ id, vehicleId, tank, odometerKm });
   return row ? { source: "fuel", date: row.date, odometerKm } : null;
 }
 

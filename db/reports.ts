@@ -4,10 +4,11 @@ import type { LocalDate } from "@/lib/dates/localDate";
 import type { ExpenseReportData } from "@/lib/reports/expenseReport";
 import type { VehicleHealth } from "@/lib/reports/healthReport";
 
-import { getTotals, listFuelPoints, listScopeMonths } from "./analytics";
+import { getTotals, listScopeMonths } from "./analytics";
 import type { Database } from "./database";
 import { matchScope, type Scope, selectTotal } from "./filters";
 import { OLDEST_FIRST } from "./fuelChain";
+import { listFuelPoints } from "./fuelPoints";
 import { getCurrentOdometerKm } from "./odometer";
 import { listReminders } from "./reminders";
 import { countRows } from "./rows";

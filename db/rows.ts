@@ -28,17 +28,25 @@ export function upsertRow<Table extends SQLiteTable & { id: SQLiteColumn }>(
   database.insert(table).values(row).onConflictDoUpdate({ target: table.id, set: row }).run();
 }
 
-/** Inserts complete `rows` through one prepared statement. Call it inside a transaction. */
+/** An insert that takes one complete row each time it runs. */
+export function prepareInsert<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+): { run(row: Table["$inferSelect"]): unknown } {
+  const placeholders: Record<string, Placeholder> = {};
+  for (const key of Object.keys(getTableColumns(table))) placeholders[key] = sql.placeholder(key);
+  return database
+    .insert(table)
+    .values(placeholders as SQLiteInsertValue<Table>)
+    .prepare();
+}
+
+/** Call it inside a transaction. */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   rows: readonly Table["$inferSelect"][],
 ): void {
-  const placeholders: Record<string, Placeholder> = {};
-  for (const key of Object.keys(getTableColumns(table))) placeholders[key] = sql.placeholder(key);
-  const statement = database
-    .insert(table)
-    .values(placeholders as SQLiteInsertValue<Table>)
-    .prepare();
+  const statement = prepareInsert(database, table);
   for (const row of rows) statement.run(row);
 }

@@ -2,12 +2,12 @@ import {
   getFirstRecordedMonth,
   getTotals,
   listFleetFigures,
-  listFuelPoints,
   listScopeMonths,
 } from "@/db/analytics";
 import { getCosts } from "@/db/costs";
 import { listEfficiencyDrops } from "@/db/efficiencyDrop";
 import type { Scope } from "@/db/filters";
+import { listFuelPoints } from "@/db/fuelPoints";
 import { countReportRecords } from "@/db/reports";
 import { type PeriodChoice, resolvePeriod, resolvePreviousPeriod } from "@/lib/dates/periodChoice";
 
