@@ -1,5 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { type ScrollViewProps, StyleSheet, useWindowDimensions } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -33,15 +34,14 @@ export interface ListProps<Item> {
   onEndReached?: () => void;
 }
 
-/** The virtualized body of a screen. Rows are recycled, so they must not hold state. */
-export function List<Item>({
+function VirtualizedList<Item>({
   items,
   getKey,
   renderItem,
   header,
   empty,
   onEndReached,
-}: ListProps<Item>) {
+}: ListProps<Item> & { isFocused: boolean }) {
   return (
     <FlashList
       {...useSharedScrollOffset<Item>()}
@@ -75,3 +75,14 @@ const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   item: { paddingBottom: spacing.sm },
 });
+
+// Losing focus renders a screen again, and rendering its rows too would delay the next screen.
+const FocusedList = memo(
+  VirtualizedList,
+  (_previous, next) => !next.isFocused,
+) as typeof VirtualizedList;
+
+/** The virtualized body of a screen. Rows are recycled, so they must not hold state. */
+export function List<Item>(props: ListProps<Item>) {
+  return <FocusedList {...props} isFocused={useIsFocused()} />;
+}
