@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import QRCode from "react-native-qrcode-svg";
+
+import { QrCode } from "@/components/ui/intercom/QrCode";
 
 import { createFakeRadioNetwork } from "../fakes/fakeRadioNetwork";
 import { advanceNetwork, renderLobbies } from "../intercomApp";
@@ -11,7 +12,7 @@ test("acceptance check 8: B scans A's QR code, both list two members, and B hear
 
   await pressControl("Create room", phoneA.app);
   await pressControl("Continue", phoneA.app);
-  const qrText = phoneA.app.UNSAFE_getAllByType(QRCode).at(-1).props.value;
+  const qrText = phoneA.app.UNSAFE_getAllByType(QrCode).at(-1).props.text;
   await pressControl("Scan QR code", phoneB.app);
   await pressControl("Continue", phoneB.app);
   await fillFields({ "QR scanner": qrText }, phoneB.app);

@@ -1,15 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Button, Card, Column, Row, Sheet, Text } from "@/components/ui/primitives";
 import { radii } from "@/constants/theme";
 import { useLocalization } from "@/hooks/useLocalization";
 import { encodeQrText, formatRoomCode } from "@/lib/intercom/roomCode";
 
-const QUIET_ZONE_RATIO = 0.14;
+import { QrCode } from "./QrCode";
 
-/** Black on white in both themes, since not every scanner reads an inverted code. */
 function RoomQrCode({ code, size }: { code: string; size: number }) {
   const { translate } = useLocalization();
   return (
@@ -19,7 +17,7 @@ function RoomQrCode({ code, size }: { code: string; size: number }) {
       aria-label={translate("intercom.room.qrLabel", { code: formatRoomCode(code) })}
       style={styles.qrCode}
     >
-      <QRCode value={encodeQrText(code)} size={size} quietZone={size * QUIET_ZONE_RATIO} />
+      <QrCode text={encodeQrText(code)} size={size} />
     </View>
   );
 }
